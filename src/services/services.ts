@@ -1,0 +1,23 @@
+import type { CreateId } from '@/models/fields';
+
+import type { Clock } from './clock';
+import type { Device } from './device';
+import type { Dialogs } from './dialogs';
+import type { FileStore } from './fileStore';
+import type { KeyValueStore } from './keyValueStore';
+import type { PhotoPicker } from './photoPicker';
+import type { ShareSheet } from './shareSheet';
+import type { TimePicker } from './timePicker';
+
+/** Everything that depends on the phone, the network or the clock. The entry point provides it. */
+export interface Services {
+  readonly clock: Clock;
+  readonly createId: CreateId;
+  readonly device: Device;
+  readonly dialogs: Dialogs;
+  readonly fileStore: FileStore;
+  readonly keyValueStore: KeyValueStore;
+  readonly photoPicker: PhotoPicker;
+  readonly shareSheet: ShareSheet;
+  readonly timePicker: TimePicker;
+}

@@ -1,0 +1,40 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AppData } from '@/models/appData';
+import { createEntitlement } from '@/models/entitlement';
+import { createDefaultSettings } from '@/models/settings';
+import type { Services } from '@/services/services';
+
+import { createTaskQueue, type EnqueueTask } from './taskQueue';
+
+export interface AppState extends AppData {
+  /** `unreadable` and `newerSchema` describe the manifest: no record is loaded or writable. */
+  readonly loadStatus: 'loading' | 'ready' | 'unreadable' | 'newerSchema';
+  /** Empty unless `loadStatus` is `ready`. */
+  readonly generation: string;
+  /** Keys whose value failed to load. They are never overwritten. */
+  readonly unreadableKeys: readonly string[];
+  /** Mares whose state in memory is ahead of storage because a write failed. */
+  readonly unsavedMareIds: readonly string[];
+}
+
+/** The first argument of every storage function and action. */
+export interface AppContext {
+  readonly services: Services;
+  readonly store: StoreApi<AppState>;
+  readonly enqueueWrite: EnqueueTask;
+}
+
+export function createAppContext(services: Services): AppContext {
+  const store = createStore<AppState>(() => ({
+    loadStatus: 'loading',
+    generation: '',
+    unreadableKeys: [],
+    unsavedMareIds: [],
+    settings: createDefaultSettings(services.device.getLanguage()),
+    entitlement: createEntitlement('free'),
+    mares: [],
+    logs: {},
+  }));
+  return { services, store, enqueueWrite: createTaskQueue() };
+}

@@ -1,0 +1,46 @@
+import type { Services } from '@/services/services';
+import { buildSeedEntries, type Seed } from '@dev/sampleData/seed';
+import { createStandInControls, type StandInSettings } from '@dev/standInControls';
+
+import { createFakeTimePicker } from './fakeTimePicker';
+import { createTestId, DEFAULT_NOW } from '../builders';
+import { createFakeClock } from './fakeClock';
+import { createFakeDevice } from './fakeDevice';
+import { createFakeDialogs } from './fakeDialogs';
+import { createFakeDisk } from './fakeDisk';
+import { createFakeFileStore } from './fakeFileStore';
+import { createFakeKeyValueStore } from './fakeKeyValueStore';
+import { createFakePhotoPicker } from './fakePhotoPicker';
+import { createFakeShareSheet } from './fakeShareSheet';
+
+export interface TestSetup extends Seed {
+  /** A local time, such as `2027-04-09T06:40`. */
+  now?: string;
+  standIns?: Partial<StandInSettings>;
+  documentDirectoryUri?: string;
+}
+
+/** Without any seed field, storage is empty as on a fresh install. */
+export function createFakeServices(setup: TestSetup = {}) {
+  const { now = DEFAULT_NOW, standIns, documentDirectoryUri, ...seed } = setup;
+  const controls = createStandInControls({ notificationPermission: 'allowed', ...standIns });
+  const clock = createFakeClock(now);
+  const disk = createFakeDisk();
+  const fileStore = createFakeFileStore(disk, documentDirectoryUri);
+  const seedEntries = Object.keys(seed).length > 0 ? buildSeedEntries(seed) : [];
+
+  const services = {
+    clock,
+    createId: createTestId,
+    device: createFakeDevice(controls),
+    dialogs: createFakeDialogs(),
+    fileStore,
+    keyValueStore: createFakeKeyValueStore(disk, seedEntries),
+    photoPicker: createFakePhotoPicker(fileStore, controls),
+    shareSheet: createFakeShareSheet(),
+    timePicker: createFakeTimePicker(),
+  } satisfies Services;
+  return { ...services, controls, disk };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,0 +1,17 @@
+import { createAppContext } from '@/storage/appContext';
+import { loadAppState } from '@/storage/loadAppState';
+
+import { createFakeServices, type FakeServices, type TestSetup } from './fakes/fakeServices';
+
+/** Starts a new process on the same fake phone, without any screen. */
+export async function reloadContext({ services }: { services: FakeServices }) {
+  services.clock.clearTimers();
+  const context = { ...createAppContext(services), services };
+  await loadAppState(context);
+  return context;
+}
+
+/** Returns a loaded `AppContext` for tests of storage and actions. */
+export function loadContext(setup: TestSetup = {}) {
+  return reloadContext({ services: createFakeServices(setup) });
+}
