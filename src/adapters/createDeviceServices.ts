@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
+
+import type { Services } from '@/services/services';
+
+import { alertDialogs } from './alertDialogs';
+import { asyncKeyValueStore } from './asyncKeyValueStore';
+import { expoDevice } from './expoDevice';
+import { expoFileStore } from './expoFileStore';
+import { createExpoPhotoPicker } from './expoPhotoPicker';
+import { systemClock } from './systemClock';
+import { systemShareSheet } from './systemShareSheet';
+import { systemTimePicker } from './systemTimePicker';
+
+export function createDeviceServices(): Services {
+  return {
+    clock: systemClock,
+    createId: randomUUID,
+    device: expoDevice,
+    dialogs: alertDialogs,
+    fileStore: expoFileStore,
+    keyValueStore: asyncKeyValueStore,
+    photoPicker: createExpoPhotoPicker(async (uri) => new File(uri).size),
+    shareSheet: systemShareSheet,
+    timePicker: systemTimePicker,
+  };
+}

@@ -1,0 +1,25 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { MareScreen } from '@/screens/mare/MareScreen';
+import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
+import { TodayScreen } from '@/screens/today/TodayScreen';
+
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen name="Mare" component={MareScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,4 @@
+export type MareParams = { mareId: string };
+
+/** Without `pregnancyId`, the screen shows the mare's current pregnancy. */
+export type PregnancyParams = MareParams & { pregnancyId?: string };

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { useTranslation } from '@/i18n/TranslationContext';
+
+import { LANGUAGE_NAMES } from '../shared/LanguageChips';
+
+export function AppRows(): ReactNode {
+  const { t, language } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <RowGroup title={t('mare.sections.app')}>
+      <ListRow
+        icon="palette-outline"
+        title={t('appearance.title')}
+        detail={LANGUAGE_NAMES[language]}
+        onPress={() => navigation.navigate('Appearance')}
+      />
+    </RowGroup>
+  );
+}

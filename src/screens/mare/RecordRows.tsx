@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { useTranslation } from '@/i18n/TranslationContext';
+import type { Mare } from '@/models/mare';
+
+export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const params = { mareId: mare.id };
+
+  return (
+    <RowGroup title={t('mare.sections.records')}>
+      <ListRow
+        icon="history"
+        title={t('pregnancy.earlier.title')}
+        onPress={() => navigation.navigate('EarlierPregnancies', params)}
+      />
+    </RowGroup>
+  );
+}

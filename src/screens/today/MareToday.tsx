@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { SceneLayout } from '@/components/SceneLayout';
+import { StatusBarBackdrop } from '@/components/StatusBarBackdrop';
+import { useToday } from '@/hooks/useNow';
+import { getCurrentPregnancy, type Mare } from '@/models/mare';
+import { getGestationProgress } from '@/selectors/gestationProgress';
+import { ThemeContext } from '@/theme/ThemeContext';
+
+import { EndedPregnancy } from './EndedPregnancy';
+import { OngoingPregnancy } from './OngoingPregnancy';
+import { TodayBanner } from './TodayBanner';
+import { TodayHeader } from './TodayHeader';
+import { NoBreedingState } from '../shared/NoBreedingState';
+import { useWallpaperStyle } from '../shared/Wallpaper';
+
+export function MareToday({ mare }: { readonly mare: Mare }): ReactNode {
+  const progress = getGestationProgress(mare, useToday());
+  const { outcome } = getCurrentPregnancy(mare);
+  const { palette, theme } = useWallpaperStyle(mare);
+
+  return (
+    <>
+      <SceneLayout scene={<TodayHeader mare={mare} />}>
+        <TodayBanner mare={mare} progress={progress} />
+        {progress && <OngoingPregnancy mare={mare} progress={progress} />}
+        {!progress && outcome === 'ongoing' && <NoBreedingState mare={mare} />}
+        {outcome !== 'ongoing' && outcome !== 'foaled' && (
+          <EndedPregnancy mare={mare} outcome={outcome} />
+        )}
+      </SceneLayout>
+      <ThemeContext value={theme}>
+        <StatusBarBackdrop color={palette.skyTop} />
+      </ThemeContext>
+    </>
+  );
+}

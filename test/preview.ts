@@ -1,0 +1,91 @@
+import { test as baseTest, type Page } from '@playwright/test';
+
+import { getTranslator, type TranslationKey } from '@/i18n/translator';
+import type { Language } from '@/models/settings';
+import { buildSeedEntries } from '@dev/sampleData/seed';
+import { STAND_IN_SETTINGS_KEY } from '@dev/standInControls';
+
+import { DEFAULT_NOW, toTimestamp } from './builders';
+import { captureScreen } from './captureScreen';
+import type { TestSetup } from './fakes/fakeServices';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Matches an accessible name that is `text`, or that starts with `text` and a separator. */
+function createNamePattern(text: string) {
+  return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}($|[,.:] )`);
+}
+
+function createPreview(page: Page, language: Language, projectName: string) {
+  const translator = getTranslator(language);
+  const { t } = translator;
+
+  const getControl = (text: string, role: Role = 'button') =>
+    page.getByRole(role, { name: createNamePattern(text) }).last();
+  const pressText = (text: string, role?: Role) => getControl(text, role).click();
+  const press = (key: TranslationKey, role?: Role) => pressText(t(key), role);
+
+  /** Freezes `Date` at `localTime`, and tells the app that it has returned to the foreground. */
+  async function setTime(localTime: string) {
+    await page.clock.setFixedTime(toTimestamp(localTime));
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
+  return {
+    ...translator,
+    getControl,
+    press,
+    pressText,
+    setTime,
+
+    /** Opens the preview. Without any seed field it is a fresh install. */
+    async open({ now = DEFAULT_NOW, standIns, ...seed }: TestSetup = {}) {
+      const isSeeded = Object.keys(seed).length > 0;
+      const entries = isSeeded
+        ? buildSeedEntries({ ...seed, settings: { language, ...seed.settings } })
+        : [];
+      const notificationPermission = isSeeded ? 'allowed' : 'canAsk';
+      entries.push([
+        STAND_IN_SETTINGS_KEY,
+        JSON.stringify({ notificationPermission, ...standIns }),
+      ]);
+
+      await page.clock.setFixedTime(toTimestamp(now));
+      // Any document of the preview's origin gives access to its storage before the app starts.
+      await page.goto('/metadata.json');
+      await page.evaluate((storageEntries) => {
+        localStorage.clear();
+        for (const [key, value] of storageEntries) localStorage.setItem(key, value);
+      }, entries);
+      await page.goto('/');
+      await page.locator('#root').getByRole('button').first().waitFor();
+    },
+
+    openTab: (tab: 'Today' | 'Timeline' | 'Log' | 'Guides' | 'Mare') =>
+      press(`common.tabs.${tab}`, 'tab'),
+
+    fill: (key: TranslationKey, text: string) => getControl(t(key), 'textbox').fill(text),
+
+    async pickDate(key: TranslationKey, date: string) {
+      await press(key);
+      await pressText(translator.formatMonth(date));
+      await pressText(translator.formatDate(date));
+    },
+
+    /** Writes the whole scrollable screen to `dist/screenshots/<project>/<name>.png`. */
+    capture: (name: string) => captureScreen(page, `dist/screenshots/${projectName}/${name}.png`),
+  };
+}
+
+export type Preview = ReturnType<typeof createPreview>;
+
+/** Playwright's `test` with a `preview` fixture that speaks the language of the browser's locale. */
+export const test = baseTest.extend<{ preview: Preview }>({
+  preview: async ({ page, locale }, provideFixture, testInfo) => {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    const language = locale?.startsWith('cs') ? 'cs' : 'en';
+    await provideFixture(createPreview(page, language, testInfo.project.name));
+    baseTest.expect(pageErrors).toEqual([]);
+  },
+});
