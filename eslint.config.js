@@ -26,7 +26,7 @@ const ALLOWED_LAYER_IMPORTS = {
     'theme',
     'components',
   ],
-  navigation: ['models', 'selectors', 'hooks', 'i18n', 'theme', 'components', 'screens'],
+  navigation: ['models', 'selectors', 'actions', 'hooks', 'i18n', 'theme', 'components', 'screens'],
 };
 const LAYERS_WITH_ROUTE_TYPES = ['hooks', 'screens'];
 

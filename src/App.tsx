@@ -5,10 +5,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { startApp } from '@/actions/startup';
+import { startApp, startBackgroundTasks } from '@/actions/startup';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastProvider } from '@/components/Toast';
-import { AppContextProvider } from '@/hooks/useAppContext';
+import { AppContextProvider, useAppContext } from '@/hooks/useAppContext';
 import { useAppState } from '@/hooks/useAppState';
 import { useSelectedTheme } from '@/hooks/useSelectedTheme';
 import { LanguageContext } from '@/i18n/TranslationContext';
@@ -22,6 +22,9 @@ import { ThemeContext } from '@/theme/ThemeContext';
 function LoadedApp(): ReactNode {
   const language = useAppState((state) => state.settings.language);
   const theme = useSelectedTheme();
+  const context = useAppContext();
+
+  useEffect(() => startBackgroundTasks(context), [context]);
   return (
     <LanguageContext value={language}>
       <ThemeContext value={theme}>

@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import { toIsoDate } from '@/models/dates';
@@ -24,6 +25,10 @@ export function createTestId() {
 /** Parses a local date or time, such as `2027-04-09T06:40`. */
 export function toTimestamp(localTime: string) {
   return parseISO(localTime).getTime();
+}
+
+export function toLocalTime(timestamp: number) {
+  return lightFormat(timestamp, "yyyy-MM-dd'T'HH:mm");
 }
 
 type PregnancyOverrides = Partial<Pregnancy> & { breedingDate?: string };

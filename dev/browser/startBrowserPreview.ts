@@ -10,6 +10,7 @@ import type { StandInControls } from '../standInControls';
 import { createBrowserDevice } from './browserDevice';
 import { browserDialogs } from './browserDialogs';
 import { loadBrowserFileStore } from './browserFileStore';
+import { createBrowserNotifier } from './browserNotifier';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { browserShareSheet } from './browserShareSheet';
 import { browserTimePicker } from './browserTimePicker';
@@ -45,6 +46,7 @@ export async function startBrowserPreview(): Promise<Services> {
     dialogs: browserDialogs,
     fileStore: await loadBrowserFileStore(),
     keyValueStore: createBrowserKeyValueStore(controls),
+    notifier: createBrowserNotifier(clock, controls),
     photoPicker: createBrowserPhotoPicker(controls),
     shareSheet: browserShareSheet,
     timePicker: browserTimePicker,

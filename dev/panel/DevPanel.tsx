@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { PendingNotificationList } from './PendingNotificationList';
 import { writeSeed } from '../browser/previewStorage';
 import { SCENARIOS } from '../sampleData/scenarios';
 import { STORE_ACCOUNT_KEY } from '../sampleData/seed';
@@ -88,6 +89,7 @@ export function DevPanel({ services, controls }: DevPanelProps): ReactNode {
           onChange={(mode) => controls.setState({ [name]: mode })}
         />
       ))}
+      <PendingNotificationList />
     </>
   );
 }

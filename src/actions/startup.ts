@@ -1,8 +1,25 @@
 import type { AppContext } from '@/storage/appContext';
 import { loadAppState } from '@/storage/loadAppState';
 
+import { syncNotifications, watchNotificationInputs } from './syncNotifications';
+
 /** Loads the records, then deletes the files that the previous launch shared. Never rejects. */
 export async function startApp(context: AppContext): Promise<void> {
   await loadAppState(context);
   await Promise.allSettled([context.services.fileStore.deleteExports()]);
+}
+
+/** Runs on launch and on each return to the foreground, which also retries a failed task. */
+function runForegroundTasks(context: AppContext): void {
+  void Promise.allSettled([syncNotifications(context, 'all')]);
+}
+
+/** Starts the work that needs no screen. Call it after `startApp`; the result stops it. */
+export function startBackgroundTasks(context: AppContext): () => void {
+  const unsubscribeFunctions = [
+    watchNotificationInputs(context),
+    context.services.device.addForegroundListener(() => runForegroundTasks(context)),
+  ];
+  runForegroundTasks(context);
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

@@ -7,6 +7,7 @@ import { alertDialogs } from './alertDialogs';
 import { asyncKeyValueStore } from './asyncKeyValueStore';
 import { expoDevice } from './expoDevice';
 import { expoFileStore } from './expoFileStore';
+import { createExpoNotifier } from './expoNotifier';
 import { createExpoPhotoPicker } from './expoPhotoPicker';
 import { systemClock } from './systemClock';
 import { systemShareSheet } from './systemShareSheet';
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     dialogs: alertDialogs,
     fileStore: expoFileStore,
     keyValueStore: asyncKeyValueStore,
+    notifier: createExpoNotifier(),
     photoPicker: createExpoPhotoPicker(async (uri) => new File(uri).size),
     shareSheet: systemShareSheet,
     timePicker: systemTimePicker,

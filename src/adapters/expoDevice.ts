@@ -2,12 +2,12 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { openSettings, openURL } from 'expo-linking';
+import { openSettings, openURL, sendIntent } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { requestReview } from 'expo-store-review';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Appearance, AppState } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 
 import { LANGUAGES } from '@/models/settings';
 import type { Device, HapticPattern } from '@/services/device';
@@ -20,6 +20,14 @@ const HAPTIC_PLAYERS: Record<HapticPattern, () => Promise<void>> = {
 
 /** Handles rejections of optional system features that the user cannot act on. */
 function ignoreRejection(): void {}
+
+/** Android 12 introduced the permission for exact alarms. */
+const EXACT_ALARM_API_LEVEL = 31;
+const hasAlarmSettings = Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_API_LEVEL;
+
+function openAlarmSettings(): Promise<void> {
+  return sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() => openSettings());
+}
 
 export const expoDevice: Device = {
   getLanguage() {
@@ -54,6 +62,7 @@ export const expoDevice: Device = {
   },
 
   openAppSettings: () => openSettings(),
+  openAlarmSettings: hasAlarmSettings ? openAlarmSettings : undefined,
 
   async openWebPage(url) {
     await openBrowserAsync(url);

@@ -48,3 +48,14 @@ export function compareDates(firstDate: IsoDate, secondDate: IsoDate): number {
   if (firstDate === secondDate) return 0;
   return firstDate < secondDate ? -1 : 1;
 }
+
+/**
+ * Combines `date` and `time` for something that has already happened. A result more than 12 hours
+ * after `now` means the previous day: 23:50 entered at 00:10 is twenty minutes ago.
+ */
+export function resolvePastTime(date: IsoDate, time: TimeOfDay, now: Timestamp): Timestamp {
+  const instant = combineDateAndTime(date, time);
+  return instant - now > 12 * HOUR_MS
+    ? combineDateAndTime(addCalendarDays(date, -1), time)
+    : instant;
+}

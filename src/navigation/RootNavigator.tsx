@@ -1,11 +1,18 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 
 import { useAppState } from '@/hooks/useAppState';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { coreScreens } from './groups/coreScreens';
+import type { StackRoutes } from './routes';
 import { Stack } from './Stack';
+import { useNotificationTaps } from './useNotificationTaps';
 
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
@@ -14,9 +21,15 @@ export function RootNavigator(): ReactNode {
     return mares.length > 0 || unreadableKeys.length > 0 ? 'Tabs' : 'Welcome';
   });
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  const hasRecords = useAppState((state) => state.loadStatus === 'ready');
+  useNotificationTaps(navigation, isNavigationReady && hasRecords);
 
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsNavigationReady(true)}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}
       documentTitle={{ enabled: false }}
     >

@@ -15,6 +15,8 @@ export interface Device {
   /** Rejects when the device cannot place a call. */
   readonly dialNumber: (dialableNumber: string) => Promise<void>;
   readonly openAppSettings: () => Promise<void>;
+  /** Opens Android's "Alarms & reminders" setting. Absent on systems that have none. */
+  readonly openAlarmSettings?: () => Promise<void>;
   readonly openWebPage: (url: string) => Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   readonly acquireWakeLock: () => () => void;

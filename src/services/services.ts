@@ -5,6 +5,7 @@ import type { Device } from './device';
 import type { Dialogs } from './dialogs';
 import type { FileStore } from './fileStore';
 import type { KeyValueStore } from './keyValueStore';
+import type { Notifier } from './notifier';
 import type { PhotoPicker } from './photoPicker';
 import type { ShareSheet } from './shareSheet';
 import type { TimePicker } from './timePicker';
@@ -17,6 +18,7 @@ export interface Services {
   readonly dialogs: Dialogs;
   readonly fileStore: FileStore;
   readonly keyValueStore: KeyValueStore;
+  readonly notifier: Notifier;
   readonly photoPicker: PhotoPicker;
   readonly shareSheet: ShareSheet;
   readonly timePicker: TimePicker;

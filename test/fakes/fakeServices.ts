@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 import { buildSeedEntries, type Seed } from '@dev/sampleData/seed';
 import { createStandInControls, type StandInSettings } from '@dev/standInControls';
 
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeTimePicker } from './fakeTimePicker';
 import { createTestId, DEFAULT_NOW } from '../builders';
 import { createFakeClock } from './fakeClock';
@@ -36,6 +37,7 @@ export function createFakeServices(setup: TestSetup = {}) {
     dialogs: createFakeDialogs(),
     fileStore,
     keyValueStore: createFakeKeyValueStore(disk, seedEntries),
+    notifier: createFakeNotifier(clock, controls),
     photoPicker: createFakePhotoPicker(fileStore, controls),
     shareSheet: createFakeShareSheet(),
     timePicker: createFakeTimePicker(),

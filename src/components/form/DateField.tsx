@@ -1,13 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { useTranslation } from '@/i18n/TranslationContext';
 import type { IsoDate } from '@/models/dates';
 
-import { PickerBox } from './PickerBox';
+import { DateBox } from './DateBox';
+import { Field } from './Field';
 import type { FormBinding } from './TextField';
 import type { CalendarState } from '../calendar/CalendarDay';
-import { DateSheet } from '../calendar/DateSheet';
 
 type DateBounds = Pick<CalendarState, 'today' | 'minDate' | 'maxDate'>;
 
@@ -19,36 +18,16 @@ export function DateField<Input extends FieldValues, Output>({
   hint,
   ...dateBounds
 }: FormBinding<Input, Output, IsoDate> & DateBounds): ReactNode {
-  const { t, formatDate } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selectedDate: IsoDate | undefined = field.value || undefined;
-
-  function selectDate(date: IsoDate): void {
-    field.onChange(date);
-    setIsSheetOpen(false);
-  }
-
   return (
-    <>
-      <PickerBox
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <DateBox
+        {...dateBounds}
         label={label}
-        hint={hint}
-        error={fieldState.error?.message}
-        icon="calendar-blank-outline"
-        text={selectedDate ? formatDate(selectedDate) : t('common.chooseDate')}
-        isPlaceholder={!selectedDate}
-        onPress={() => setIsSheetOpen(true)}
+        hasError={fieldState.invalid}
+        selectedDate={field.value || undefined}
+        onSelect={field.onChange}
       />
-      {isSheetOpen && (
-        <DateSheet
-          {...dateBounds}
-          title={label}
-          selectedDate={selectedDate}
-          onSelect={selectDate}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    </Field>
   );
 }

@@ -6,24 +6,27 @@ import { SPACING } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
-import { Field, type FieldProps, useInputBoxStyle } from './Field';
+import { useInputBoxStyle } from './Field';
 
-interface PickerBoxProps extends FieldProps {
+interface PickerBoxProps {
+  readonly label: string;
   readonly text: string;
   readonly icon: IconName;
+  readonly hasError: boolean;
   readonly isPlaceholder?: boolean;
   readonly onPress: () => void;
 }
 
-/** A field that shows a value and opens a picker. */
+/** A box that shows a value and opens a picker. */
 export function PickerBox({
+  label,
   text,
   icon,
+  hasError,
   isPlaceholder = false,
   onPress,
-  ...fieldProps
 }: PickerBoxProps): ReactNode {
-  const boxStyle = useInputBoxStyle(fieldProps.error !== undefined);
+  const boxStyle = useInputBoxStyle(hasError);
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -31,22 +34,16 @@ export function PickerBox({
   }
 
   return (
-    <Field {...fieldProps}>
-      <Touchable
-        label={`${fieldProps.label}, ${text}`}
-        onPress={openPicker}
-        style={[boxStyle, styles.box]}
-      >
-        <AppText variant="reading" color={isPlaceholder ? 'textMuted' : 'text'} style={styles.text}>
-          {text}
-        </AppText>
-        <Icon name={icon} color="primary" />
-      </Touchable>
-    </Field>
+    <Touchable label={`${label}, ${text}`} onPress={openPicker} style={[boxStyle, styles.box]}>
+      <AppText variant="reading" color={isPlaceholder ? 'textMuted' : 'text'} style={styles.text}>
+        {text}
+      </AppText>
+      <Icon name={icon} color="primary" />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: SPACING.md, gap: SPACING.xs },
+  box: { flexGrow: 1, paddingHorizontal: SPACING.md, gap: SPACING.xs },
   text: { flexGrow: 1, flexShrink: 1 },
 });

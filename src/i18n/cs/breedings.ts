@@ -36,10 +36,7 @@ export const breedings: CzechCatalogue<typeof source> = {
     confirm: 'Ano, uložit',
     cancel: 'Změnit datum',
   },
-  confirmDelete: {
-    title: 'Smazat toto připuštění?',
-    message: 'Den březosti i události se budou řídit posledním zbývajícím datem.',
-  },
+  deleteMessage: 'Den březosti i události se budou řídit posledním zbývajícím datem.',
   errors: {
     required: 'Vyberte datum připuštění.',
     future: 'Datum připuštění nemůže být v budoucnosti.',

@@ -18,6 +18,7 @@ export const common: CzechCatalogue<typeof source> = {
   continue: 'Pokračovat',
   delete: 'Smazat',
   deleted: 'Smazáno',
+  irreversible: 'Tento krok nejde vrátit.',
   done: 'Hotovo',
   edit: 'Upravit',
   gotIt: 'Rozumím',

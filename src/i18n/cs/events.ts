@@ -20,7 +20,6 @@ export const events: CzechCatalogue<typeof source> = {
   markNotDone: 'Označit jako nehotové',
   markedNotDone: 'Označeno jako nehotové',
   delete: 'Smazat událost',
-  confirmDelete: 'Smazat tuto událost?',
   followVet: 'Má-li váš veterinář jiný plán, řiďte se jím.',
   pastEventsNote:
     'Některé návštěvy připadly na dobu, než jste klisnu přidali, a jsou proto nezapsané. Pokud některá opravdu neproběhla, zeptejte se veterináře.',

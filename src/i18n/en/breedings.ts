@@ -33,10 +33,7 @@ export const breedings = {
     confirm: 'Yes, save',
     cancel: 'Change date',
   },
-  confirmDelete: {
-    title: 'Delete this breeding?',
-    message: 'Her day count and events will follow the last date that remains.',
-  },
+  deleteMessage: 'Her day count and events will follow the last date that remains.',
   errors: {
     required: 'Choose the breeding date.',
     future: 'A breeding date cannot be in the future.',

@@ -15,6 +15,7 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   deleted: 'Deleted',
+  irreversible: 'This cannot be undone.',
   done: 'Done',
   edit: 'Edit',
   gotIt: 'Got it',

@@ -18,7 +18,6 @@ export const events = {
   markNotDone: 'Mark as not done',
   markedNotDone: 'Marked as not done',
   delete: 'Delete event',
-  confirmDelete: 'Delete this event?',
   followVet: 'If your vet’s schedule differs, follow your vet.',
   pastEventsNote:
     'Some visits fell before you added her, so they count as not recorded. If one was really missed, ask your vet.',

@@ -11,8 +11,10 @@ import { PregnancyRecordScreen } from '@/screens/pregnancy/PregnancyRecordScreen
 import { RisksScreen } from '@/screens/pregnancy/RisksScreen';
 import { RecoveryScreen } from '@/screens/recovery/RecoveryScreen';
 import { AppearanceScreen } from '@/screens/settings/AppearanceScreen';
+import { NotificationSettingsScreen } from '@/screens/settings/NotificationSettingsScreen';
 import { EventFormScreen } from '@/screens/timeline/EventFormScreen';
 import { EventScreen } from '@/screens/timeline/EventScreen';
+import { ReminderFormScreen } from '@/screens/timeline/ReminderFormScreen';
 import { FoalingWindowScreen } from '@/screens/window/FoalingWindowScreen';
 
 import { RISING_SCREEN_OPTIONS, Stack } from '../Stack';
@@ -29,6 +31,7 @@ export const coreScreens = (
     <Stack.Screen name="EarlierPregnancies" component={EarlierPregnanciesScreen} />
     <Stack.Screen name="PregnancyRecord" component={PregnancyRecordScreen} />
     <Stack.Screen name="Event" component={EventScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Group screenOptions={RISING_SCREEN_OPTIONS}>
       <Stack.Screen name="MareSwitcher" component={MareSwitcherScreen} />
       <Stack.Screen name="AddMare" component={AddMareScreen} />
@@ -38,6 +41,7 @@ export const coreScreens = (
       <Stack.Screen name="Risks" component={RisksScreen} />
       <Stack.Screen name="EndPregnancy" component={EndPregnancyScreen} />
       <Stack.Screen name="EventForm" component={EventFormScreen} />
+      <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
     </Stack.Group>
   </>
 );

@@ -33,6 +33,8 @@ type CoreRoutes = {
   PregnancyRecord: PregnancyParams;
   Event: MareParams & { eventId: string };
   EventForm: MareParams & { eventId?: string };
+  ReminderForm: MareParams & { reminderId?: string };
+  NotificationSettings: undefined;
   /** `mareId` identifies the mare to unarchive after a purchase. */
   Paywall: { reason: PaywallReason; mareId?: string };
 };

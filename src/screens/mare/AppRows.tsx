@@ -19,6 +19,11 @@ export function AppRows(): ReactNode {
         detail={LANGUAGE_NAMES[language]}
         onPress={() => navigation.navigate('Appearance')}
       />
+      <ListRow
+        icon="bell-cog-outline"
+        title={t('notifications.title')}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
     </RowGroup>
   );
 }

@@ -12,6 +12,7 @@ import { useToday } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { MAX_NAME_LENGTH } from '@/models/fields';
 
+import { usePermissionRequest } from './usePermissionRequest';
 import { createBreedingDateSchema } from '../shared/breedingDateSchema';
 import { BreedingPreview } from '../shared/BreedingPreview';
 import { FormScreen } from '../shared/FormScreen';
@@ -33,6 +34,12 @@ export function AddMareScreen(): ReactNode {
   const { control } = form;
   const breedingDate = useWatch({ control, name: 'breedingDate' });
   const getYearConfirmation = useYearConfirmation();
+  const requestPermission = usePermissionRequest();
+
+  function openToday(): void {
+    navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+    void requestPermission();
+  }
 
   return (
     <FormScreen
@@ -41,7 +48,7 @@ export function AddMareScreen(): ReactNode {
       getSubmission={(values) => ({
         confirmation: getYearConfirmation(values.breedingDate),
         action: (context) => addMare(context, values),
-        onSuccess: () => navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] }),
+        onSuccess: openToday,
       })}
     >
       <TextField

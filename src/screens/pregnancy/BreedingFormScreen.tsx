@@ -19,7 +19,7 @@ import { getCurrentPregnancy } from '@/models/mare';
 
 import { createBreedingDateSchema } from '../shared/breedingDateSchema';
 import { BreedingPreview } from '../shared/BreedingPreview';
-import { FormScreen } from '../shared/FormScreen';
+import { createDeletion, FormScreen } from '../shared/FormScreen';
 import { useYearConfirmation } from '../shared/useYearConfirmation';
 import { type MareScreenProps, withMare } from '../shared/withMare';
 
@@ -74,18 +74,13 @@ function BreedingForm({ mare, params }: MareScreenProps<'BreedingForm'>): ReactN
             : addBreeding(context, mare.id, { date, note, sire, previousOutcome }),
       })}
       secondarySubmissions={[
-        breeding && {
-          label: t('breedings.delete'),
-          isDestructive: true,
-          confirmation: {
-            title: t('breedings.confirmDelete.title'),
-            message: t('breedings.confirmDelete.message'),
-            confirmLabel: t('common.delete'),
-            isDestructive: true,
-          },
-          action: (context) => deleteBreeding(context, mare.id, breeding.id),
-          successMessage: t('common.deleted'),
-        },
+        breeding &&
+          createDeletion(
+            t,
+            t('breedings.delete'),
+            (context) => deleteBreeding(context, mare.id, breeding.id),
+            t('breedings.deleteMessage'),
+          ),
       ]}
     >
       <DateField

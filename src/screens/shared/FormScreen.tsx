@@ -8,11 +8,33 @@ import type { SchemaForm } from '@/components/form/useSchemaForm';
 import type { ScreenHeaderProps } from '@/components/ScreenHeader';
 import { type FormSubmission, useFormSubmission } from '@/hooks/useFormSubmission';
 import { useTranslation } from '@/i18n/TranslationContext';
+import type { Translate } from '@/i18n/translator';
 
 /** An action such as Delete, which closes the form without validating its input. */
 export interface SecondarySubmission extends FormSubmission {
   readonly label: string;
   readonly isDestructive?: boolean;
+}
+
+/** Builds the Delete button of a form, which asks for confirmation with `label` as the question. */
+export function createDeletion(
+  t: Translate,
+  label: string,
+  action: FormSubmission['action'],
+  message = t('common.irreversible'),
+): SecondarySubmission {
+  return {
+    label,
+    action,
+    isDestructive: true,
+    confirmation: {
+      title: `${label}?`,
+      message,
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
+    successMessage: t('common.deleted'),
+  };
 }
 
 interface FormScreenProps<Input extends FieldValues, Output> extends ScreenHeaderProps {

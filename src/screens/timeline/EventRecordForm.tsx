@@ -17,8 +17,9 @@ import { MAX_NOTE_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/models/fields';
 import { getCurrentPregnancy, type Mare } from '@/models/mare';
 import type { TimelineEvent } from '@/selectors/timeline';
 
+import { EventOffsets } from './EventOffsets';
 import { EventSummary } from './EventSummary';
-import { FormScreen, type SecondarySubmission } from '../shared/FormScreen';
+import { createDeletion, FormScreen, type SecondarySubmission } from '../shared/FormScreen';
 
 interface EventRecordFormProps {
   readonly mare: Mare;
@@ -56,17 +57,9 @@ export function EventRecordForm({ mare, event }: EventRecordFormProps): ReactNod
     action: (context) => undoEventCompletion(context, reference),
     successMessage: t('events.markedNotDone'),
   };
-  const deleteSubmission: SecondarySubmission = {
-    label: t('events.delete'),
-    isDestructive: true,
-    confirmation: {
-      title: t('events.confirmDelete'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
-    action: (context) => deleteEvent(context, reference),
-    successMessage: t('common.deleted'),
-  };
+  const deleteSubmission = createDeletion(t, t('events.delete'), (context) =>
+    deleteEvent(context, reference),
+  );
 
   return (
     <FormScreen
@@ -92,6 +85,7 @@ export function EventRecordForm({ mare, event }: EventRecordFormProps): ReactNod
           />
         )}
       </EventSummary>
+      {event.status === 'upcoming' && <EventOffsets mareId={mare.id} event={event} />}
       <DateField
         control={control}
         name="doneDate"

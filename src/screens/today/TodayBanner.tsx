@@ -7,6 +7,7 @@ import { useTranslation } from '@/i18n/TranslationContext';
 import type { Mare } from '@/models/mare';
 import type { GestationProgress } from '@/selectors/gestationProgress';
 
+import { NotificationBanner } from '../shared/NotificationBanner';
 import { ReadOnlyNotice } from '../shared/ReadOnlyNotice';
 
 export function UnreadableDataBanner(): ReactNode {
@@ -48,5 +49,5 @@ export function TodayBanner({ mare, progress }: TodayBannerProps): ReactNode {
       />
     );
   }
-  return null;
+  return <NotificationBanner />;
 }

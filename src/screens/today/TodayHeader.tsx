@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { HorseFigure } from '@/components/art/Horses';
+import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
 import { useTranslation } from '@/i18n/TranslationContext';
@@ -33,6 +34,14 @@ export function TodayHeader({ mare }: { readonly mare: Mare }): ReactNode {
         >
           <MareHeading mare={mare} />
         </Touchable>
+        <IconButton
+          icon="bell-outline"
+          background="card"
+          label={t('calendar.views.reminders')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Timeline', params: { view: 'reminders' } })
+          }
+        />
       </Row>
     </Wallpaper>
   );

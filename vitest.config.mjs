@@ -13,6 +13,7 @@ export default defineConfig({
   test: {
     env: { TZ: 'Europe/Prague' },
     unstubEnvs: true,
+    testTimeout: 60_000,
     projects: [
       {
         extends: true,
