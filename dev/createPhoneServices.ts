@@ -1,7 +1,12 @@
 import { createDeviceServices } from '@/adapters/createDeviceServices';
 import type { Services } from '@/services/services';
 
-/** The real adapters, except for the two services that need a store account or a server. */
+import { createStandInControls } from './standInControls';
+import { createFakeBilling } from './standIns/fakeBilling';
+
+/** The real adapters, except for the services that need a store account or a server. */
 export function createPhoneServices(): Services {
-  return createDeviceServices();
+  const services = createDeviceServices();
+  const controls = createStandInControls();
+  return { ...services, billing: createFakeBilling(controls, services) };
 }

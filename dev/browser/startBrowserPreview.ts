@@ -15,6 +15,7 @@ import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { browserShareSheet } from './browserShareSheet';
 import { browserTimePicker } from './browserTimePicker';
 import { isStorageEmpty, loadStandInControls, writeSeed } from './previewStorage';
+import { createFakeBilling } from '../standIns/fakeBilling';
 import './preview.css';
 
 function createBrowserKeyValueStore(controls: StandInControls): KeyValueStore {
@@ -40,6 +41,10 @@ export async function startBrowserPreview(): Promise<Services> {
   }
 
   const services: Services = {
+    billing: createFakeBilling(controls, {
+      keyValueStore: asyncKeyValueStore,
+      createId: randomUUID,
+    }),
     clock,
     createId: randomUUID,
     device: createBrowserDevice(controls),

@@ -9,6 +9,7 @@ import { writeSeed } from '../browser/previewStorage';
 import { SCENARIOS } from '../sampleData/scenarios';
 import { STORE_ACCOUNT_KEY } from '../sampleData/seed';
 import { STAND_IN_MODES, type StandInControls, type StandInName } from '../standInControls';
+import { TEST_CODE_FOR_TWO_SLOTS } from '../standIns/testSlotCode';
 
 const CLOCK_STEPS_MS: Record<string, number> = {
   '+10 min': 10 * MINUTE_MS,
@@ -89,6 +90,10 @@ export function DevPanel({ services, controls }: DevPanelProps): ReactNode {
           onChange={(mode) => controls.setState({ [name]: mode })}
         />
       ))}
+      <label>
+        slotCode
+        <input readOnly size={11} value={TEST_CODE_FOR_TWO_SLOTS} />
+      </label>
       <PendingNotificationList />
     </>
   );

@@ -1,6 +1,7 @@
 import type { AppContext } from '@/storage/appContext';
 import { loadAppState } from '@/storage/loadAppState';
 
+import { recordTransaction, refreshEntitlement } from './billing';
 import { syncNotifications, watchNotificationInputs } from './syncNotifications';
 
 /** Loads the records, then deletes the files that the previous launch shared. Never rejects. */
@@ -11,14 +12,16 @@ export async function startApp(context: AppContext): Promise<void> {
 
 /** Runs on launch and on each return to the foreground, which also retries a failed task. */
 function runForegroundTasks(context: AppContext): void {
-  void Promise.allSettled([syncNotifications(context, 'all')]);
+  void Promise.allSettled([syncNotifications(context, 'all'), refreshEntitlement(context)]);
 }
 
 /** Starts the work that needs no screen. Call it after `startApp`; the result stops it. */
 export function startBackgroundTasks(context: AppContext): () => void {
+  const { billing, device } = context.services;
   const unsubscribeFunctions = [
     watchNotificationInputs(context),
-    context.services.device.addForegroundListener(() => runForegroundTasks(context)),
+    billing.addTransactionListener((transaction) => void recordTransaction(context, transaction)),
+    device.addForegroundListener(() => runForegroundTasks(context)),
   ];
   runForegroundTasks(context);
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { countSchema } from './fields';
-import { compareByFoalingOrder, type Mare } from './mare';
+import { listActiveMares, type Mare } from './mare';
 import type { Settings } from './settings';
 
 export const TIERS = ['free', 'monthly', 'lifetime'] as const;
@@ -72,7 +72,7 @@ export function hasFreeSlot({ entitlement, mares }: PlanState): boolean {
 
 /** Fills the plan's slots with the user's preferred mares, then with those nearest to foaling. */
 export function getEditableMares({ entitlement, mares, settings }: PlanState): Mare[] {
-  const activeMares = mares.filter((mare) => !mare.isArchived).sort(compareByFoalingOrder);
+  const activeMares = listActiveMares(mares);
   const preferredIds = new Set(settings.preferredEditableMareIds);
   return [
     ...activeMares.filter((mare) => preferredIds.has(mare.id)),
@@ -84,4 +84,8 @@ export function getMareAccess(state: PlanState, mare: Mare): MareAccess {
   if (mare.isArchived) return 'archived';
   if (state.mares.length <= getMareLimit(state.entitlement)) return 'editable';
   return getEditableMares(state).some(({ id }) => id === mare.id) ? 'editable' : 'overLimit';
+}
+
+export function canChangeWallpaper(entitlement: Entitlement, mare: Mare): boolean {
+  return isPremium(entitlement) || !mare.hasChosenWallpaper;
 }

@@ -85,6 +85,11 @@ export function compareByFoalingOrder(first: Mare, second: Mare): number {
   return !secondDate || firstDate < secondDate ? -1 : 1;
 }
 
+/** Returns the mares that are not archived, nearest to foaling first. */
+export function listActiveMares(mares: readonly Mare[]): Mare[] {
+  return mares.filter((mare) => !mare.isArchived).sort(compareByFoalingOrder);
+}
+
 /** Returns every image that the records of `mare` reference. */
 export function listMareImages(mare: Mare): StoredImage[] {
   const pregnancyImages = mare.pregnancies.flatMap((pregnancy) => [

@@ -10,6 +10,7 @@ import { useAppState } from '@/hooks/useAppState';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { coreScreens } from './groups/coreScreens';
+import { planScreens } from './groups/planScreens';
 import type { StackRoutes } from './routes';
 import { Stack } from './Stack';
 import { useNotificationTaps } from './useNotificationTaps';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactNode {
     >
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
         {coreScreens}
+        {planScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

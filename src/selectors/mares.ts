@@ -4,6 +4,7 @@ import {
   compareByFoalingOrder,
   getCurrentPregnancy,
   getOngoingBreedingDate,
+  listActiveMares,
   type Mare,
 } from '@/models/mare';
 
@@ -17,11 +18,7 @@ export interface MareSection {
 
 /** Returns the mare that the tabs show: the selected one, or else the one nearest to foaling. */
 export function getSelectedMare({ mares, settings }: AppData): Mare | undefined {
-  return (
-    findById(mares, settings.selectedMareId) ??
-    mares.filter((mare) => !mare.isArchived).sort(compareByFoalingOrder)[0] ??
-    mares[0]
-  );
+  return findById(mares, settings.selectedMareId) ?? listActiveMares(mares)[0] ?? mares[0];
 }
 
 function getMareGroup(mare: Mare): MareGroup {

@@ -1,5 +1,6 @@
 import type { CreateId } from '@/models/fields';
 
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Device } from './device';
 import type { Dialogs } from './dialogs';
@@ -12,6 +13,7 @@ import type { TimePicker } from './timePicker';
 
 /** Everything that depends on the phone, the network or the clock. The entry point provides it. */
 export interface Services {
+  readonly billing: Billing;
   readonly clock: Clock;
   readonly createId: CreateId;
   readonly device: Device;

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 import { buildSeedEntries, type Seed } from '@dev/sampleData/seed';
 import { createStandInControls, type StandInSettings } from '@dev/standInControls';
 
+import { createTestBilling } from './fakeBilling';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeTimePicker } from './fakeTimePicker';
 import { createTestId, DEFAULT_NOW } from '../builders';
@@ -31,6 +32,7 @@ export function createFakeServices(setup: TestSetup = {}) {
   const seedEntries = Object.keys(seed).length > 0 ? buildSeedEntries(seed) : [];
 
   const services = {
+    billing: createTestBilling(controls, seed.tier),
     clock,
     createId: createTestId,
     device: createFakeDevice(controls),

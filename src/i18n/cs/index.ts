@@ -9,11 +9,13 @@ import { foalingWindow } from './foalingWindow';
 import { gestation } from './gestation';
 import { mare } from './mare';
 import { notifications } from './notifications';
+import { plans } from './plans';
 import { pregnancy } from './pregnancy';
 import { premium } from './premium';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { vet } from './vet';
+import { wallpaper } from './wallpaper';
 import { welcome } from './welcome';
 
 export const cs: CzechCatalogue<typeof en> = {
@@ -26,10 +28,12 @@ export const cs: CzechCatalogue<typeof en> = {
   gestation,
   mare,
   notifications,
+  plans,
   pregnancy,
   premium,
   recovery,
   reminders,
   vet,
+  wallpaper,
   welcome,
 };

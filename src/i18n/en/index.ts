@@ -7,11 +7,13 @@ import { foalingWindow } from './foalingWindow';
 import { gestation } from './gestation';
 import { mare } from './mare';
 import { notifications } from './notifications';
+import { plans } from './plans';
 import { pregnancy } from './pregnancy';
 import { premium } from './premium';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { vet } from './vet';
+import { wallpaper } from './wallpaper';
 import { welcome } from './welcome';
 
 export const en = {
@@ -24,10 +26,12 @@ export const en = {
   gestation,
   mare,
   notifications,
+  plans,
   pregnancy,
   premium,
   recovery,
   reminders,
   vet,
+  wallpaper,
   welcome,
 };

@@ -35,11 +35,18 @@ type CoreRoutes = {
   EventForm: MareParams & { eventId?: string };
   ReminderForm: MareParams & { reminderId?: string };
   NotificationSettings: undefined;
+};
+
+type PlanRoutes = {
+  Plan: undefined;
+  SlotCode: undefined;
+  EditableMares: undefined;
+  Wallpaper: MareParams;
   /** `mareId` identifies the mare to unarchive after a purchase. */
   Paywall: { reason: PaywallReason; mareId?: string };
 };
 
-export type StackRoutes = CoreRoutes;
+export type StackRoutes = CoreRoutes & PlanRoutes;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point.

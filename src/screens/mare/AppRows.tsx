@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
+import { useAppState } from '@/hooks/useAppState';
 import { useTranslation } from '@/i18n/TranslationContext';
 
 import { LANGUAGE_NAMES } from '../shared/LanguageChips';
@@ -10,6 +11,7 @@ import { LANGUAGE_NAMES } from '../shared/LanguageChips';
 export function AppRows(): ReactNode {
   const { t, language } = useTranslation();
   const navigation = useNavigation();
+  const tier = useAppState((state) => state.entitlement.tier);
 
   return (
     <RowGroup title={t('mare.sections.app')}>
@@ -23,6 +25,12 @@ export function AppRows(): ReactNode {
         icon="bell-cog-outline"
         title={t('notifications.title')}
         onPress={() => navigation.navigate('NotificationSettings')}
+      />
+      <ListRow
+        icon="star-outline"
+        title={t('plans.title')}
+        detail={t(`plans.tiers.${tier}`)}
+        onPress={() => navigation.navigate('Plan')}
       />
     </RowGroup>
   );

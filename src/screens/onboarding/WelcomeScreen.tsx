@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Landscape } from '@/components/art/Landscape';
 import { Button } from '@/components/Button';
-import { Column } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { SceneLayout } from '@/components/SceneLayout';
 import { StatusBarBackdrop } from '@/components/StatusBarBackdrop';
 import { useTranslation } from '@/i18n/TranslationContext';
@@ -15,6 +15,7 @@ import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { LanguageChips } from '../shared/LanguageChips';
+import { RestorePurchasesButton } from '../shared/RestorePurchasesButton';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +51,9 @@ export function WelcomeScreen(): ReactNode {
         </Column>
         <Column gap="xs" style={{ paddingBottom: insets.bottom }}>
           <Button label={t('mare.addFirst')} onPress={() => navigation.navigate('AddMare')} />
+          <Row isWrapping gap="xs">
+            <RestorePurchasesButton />
+          </Row>
           <AppText variant="detail" color="textMuted" isCentered>
             {t('welcome.privacy')}
           </AppText>

@@ -9,12 +9,15 @@ import { useAppState } from '@/hooks/useAppState';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { APPEARANCES } from '@/models/settings';
+import { getSelectedMare } from '@/selectors/mares';
 
+import { WallpaperCard } from './WallpaperCard';
 import { LanguageChips } from '../shared/LanguageChips';
 
 export function AppearanceScreen(): ReactNode {
   const { t } = useTranslation();
   const runAction = useRunAction();
+  const mare = useAppState(getSelectedMare);
   const selectedAppearance = useAppState((state) => state.settings.appearance);
 
   return (
@@ -38,6 +41,7 @@ export function AppearanceScreen(): ReactNode {
           />
         </Field>
       </Card>
+      {mare && <WallpaperCard mare={mare} />}
     </Screen>
   );
 }

@@ -46,6 +46,13 @@ export function ReadOnlyNotice({ mare }: { readonly mare: Mare }): ReactNode {
             label={t('premium.seePlans')}
             onPress={() => navigation.navigate('Paywall', { reason: 'readOnly' })}
           />
+          <Button
+            variant="text"
+            size="small"
+            isFlexible
+            label={t('plans.editable.choose')}
+            onPress={() => navigation.navigate('EditableMares')}
+          />
         </Row>
       )}
     </Notice>
