@@ -10,3 +10,11 @@ export function changeSettings(context: AppContext, changes: Partial<Settings>):
 export function selectMare(context: AppContext, mareId: string): Promise<void> {
   return updateSettingsOptimistically(context, { selectedMareId: mareId });
 }
+
+/** Takes effect synchronously and never rejects. */
+export function selectUnits(
+  context: AppContext,
+  units: Partial<Pick<Settings, 'calciumUnit' | 'temperatureUnit'>>,
+): Promise<void> {
+  return updateSettingsOptimistically(context, units);
+}

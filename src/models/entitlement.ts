@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
 import { countSchema } from './fields';
+import type { LogEntry } from './logEntries';
 import { listActiveMares, type Mare } from './mare';
+import { isCalciumReading } from './milkCalcium';
 import type { Settings } from './settings';
 
 export const TIERS = ['free', 'monthly', 'lifetime'] as const;
@@ -88,4 +90,14 @@ export function getMareAccess(state: PlanState, mare: Mare): MareAccess {
 
 export function canChangeWallpaper(entitlement: Entitlement, mare: Mare): boolean {
   return isPremium(entitlement) || !mare.hasChosenWallpaper;
+}
+
+/** A free user can see and change the latest entry and the one behind the calcium card. */
+export function listAccessibleLogEntries(
+  entitlement: Entitlement,
+  entries: readonly LogEntry[],
+): readonly LogEntry[] {
+  if (isPremium(entitlement)) return entries;
+  const latestReading = entries.findLast(isCalciumReading);
+  return entries.filter((entry) => entry === latestReading || entry === entries.at(-1));
 }

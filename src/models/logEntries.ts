@@ -7,6 +7,9 @@ export const UDDER_STATES = ['noChange', 'filling', 'full', 'waxing'] as const;
 export const CALCIUM_UNITS = ['ppm', 'dH'] as const;
 export const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
 
+/** With the longest notes, this many entries still fit one storage value on Android. */
+export const MAX_LOG_ENTRIES_PER_PREGNANCY = 1000;
+
 export interface InclusiveRange {
   readonly min: number;
   readonly max: number;
@@ -35,3 +38,17 @@ const logEntrySchema = v.object({
 export const logSchema = v.array(logEntrySchema);
 
 export type LogEntry = v.InferOutput<typeof logEntrySchema>;
+
+export function isEmptyLogEntry(entry: LogEntry): boolean {
+  const { milk, udder, temperatureCelsius, calciumPpm, ph, note } = entry;
+  return [milk, udder, temperatureCelsius, calciumPpm, ph, note].every(
+    (field) => field === undefined,
+  );
+}
+
+/** Appends `tag` to `note` as a sentence of its own. */
+export function appendNoteTag(note: string, tag: string): string {
+  const text = note.trim();
+  if (text === '') return `${tag}.`;
+  return /[.,;:!?]$/.test(text) ? `${text} ${tag}.` : `${text}. ${tag}.`;
+}

@@ -12,6 +12,7 @@ import {
 } from './fields';
 import { foalingSessionSchema } from './foaling';
 import { foalSchema } from './foals';
+import { getGestationDay } from './gestation';
 import { photoSchema } from './photos';
 
 export const RISKS = ['placentitis', 'twins', 'other'] as const;
@@ -81,6 +82,13 @@ export function getEarlyBreedingDate(pregnancy: Pregnancy): IsoDate | undefined 
   const lastDate = getLastBreedingDate(pregnancy);
   if (!firstDate || !lastDate || firstDate === lastDate) return undefined;
   return countDaysBetween(firstDate, lastDate) > MAX_SINGLE_CYCLE_SPAN_DAYS ? firstDate : undefined;
+}
+
+/** Returns the gestation day of `date`, or `undefined` when it is outside the pregnancy. */
+export function getPregnancyDay(pregnancy: Pregnancy, date: IsoDate): number | undefined {
+  const breedingDate = getLastBreedingDate(pregnancy);
+  if (!breedingDate || date < breedingDate || date > (pregnancy.endDate ?? date)) return undefined;
+  return getGestationDay(breedingDate, date);
 }
 
 /** Returns elapsed days from the last breeding to `endDate`, as vets count gestation length. */

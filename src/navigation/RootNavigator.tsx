@@ -10,6 +10,7 @@ import { useAppState } from '@/hooks/useAppState';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { coreScreens } from './groups/coreScreens';
+import { logScreens } from './groups/logScreens';
 import { planScreens } from './groups/planScreens';
 import type { StackRoutes } from './routes';
 import { Stack } from './Stack';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
         {coreScreens}
         {planScreens}
+        {logScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

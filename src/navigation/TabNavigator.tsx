@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { LogScreen } from '@/screens/log/LogScreen';
 import { MareScreen } from '@/screens/mare/MareScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
       <Tab.Screen name="Mare" component={MareScreen} />
     </Tab.Navigator>
   );

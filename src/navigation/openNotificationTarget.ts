@@ -21,6 +21,8 @@ export function openNotificationTarget(
       return navigation.navigate('MareSwitcher');
     case 'window':
       return navigation.navigate('FoalingWindow', { mareId: target.mareId });
+    case 'quickLog':
+      return navigation.navigate('QuickLog', { mareId: target.mareId });
     case 'event':
       return navigation.navigate('Event', { mareId: target.mareId, eventId: target.eventId });
   }

@@ -83,6 +83,8 @@ export const common = {
       'This record has reached its size limit. Shorten or delete some older notes first.',
     tooLong: 'Use at most %{maxLength} characters. This has %{length}.',
     dateRequired: 'Choose a date.',
+    unsaved:
+      'Timers are running, but the times could not be saved yet. Keep the app open and free some space.',
     futureDate: 'That date is in the future. Choose today or an earlier day.',
     futureTime: 'That time is in the future. Check the date and the time.',
     dateTooEarly: 'That is too early. The first possible day is %{date}.',

@@ -1,10 +1,12 @@
 import { appearance } from './appearance';
 import { breedings } from './breedings';
+import { calcium } from './calcium';
 import { calendar } from './calendar';
 import { common } from './common';
 import { events } from './events';
 import { foalingWindow } from './foalingWindow';
 import { gestation } from './gestation';
+import { log } from './log';
 import { mare } from './mare';
 import { notifications } from './notifications';
 import { plans } from './plans';
@@ -19,11 +21,13 @@ import { welcome } from './welcome';
 export const en = {
   appearance,
   breedings,
+  calcium,
   calendar,
   common,
   events,
   foalingWindow,
   gestation,
+  log,
   mare,
   notifications,
   plans,

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { PremiumFeature } from '@/models/entitlement';
+import type { VetPromptReason } from '@/models/milkCalcium';
 
 import type { MareParams, PregnancyParams } from './params';
 
@@ -46,7 +47,13 @@ type PlanRoutes = {
   Paywall: { reason: PaywallReason; mareId?: string };
 };
 
-export type StackRoutes = CoreRoutes & PlanRoutes;
+type LogRoutes = {
+  QuickLog: MareParams & { entryId?: string };
+  VetPrompt: MareParams & { reasons: VetPromptReason[] };
+  PregnancyLog: PregnancyParams;
+};
+
+export type StackRoutes = CoreRoutes & PlanRoutes & LogRoutes;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point.

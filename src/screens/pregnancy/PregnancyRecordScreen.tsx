@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ListRow';
@@ -18,6 +19,7 @@ import { type MareScreenProps, withMare } from '../shared/withMare';
 function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): ReactNode {
   const translator = useTranslation();
   const { t, formatDate } = translator;
+  const navigation = useNavigation();
   const pregnancy = getPregnancy(mare, params.pregnancyId);
   const gestationLength = getGestationLength(pregnancy);
   const risks = joinDetails(formatRisks(translator, pregnancy), pregnancy.riskNote);
@@ -59,6 +61,13 @@ function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): 
           ))}
         </RowGroup>
       )}
+      <RowGroup title={t('pregnancy.record.more')}>
+        <ListRow
+          icon="notebook-edit-outline"
+          title={t('common.tabs.Log')}
+          onPress={() => navigation.navigate('PregnancyLog', params)}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -22,7 +22,8 @@ import { formatRepeat } from '@/selectors/reminders';
 
 import { DateTimeField } from '../shared/DateTimeField';
 import { createDeletion, FormScreen } from '../shared/FormScreen';
-import { type MareScreenProps, withMare } from '../shared/withMare';
+import { withEditableMare } from '../shared/withEditableMare';
+import type { MareScreenProps } from '../shared/withMare';
 
 const NO_REPEAT = 0;
 const REPEAT_OPTIONS = [NO_REPEAT, ...REPEAT_WEEK_COUNTS] as const;
@@ -113,4 +114,4 @@ function ReminderForm({ mare, params }: MareScreenProps<'ReminderForm'>): ReactN
   );
 }
 
-export const ReminderFormScreen = withMare(ReminderForm);
+export const ReminderFormScreen = withEditableMare(ReminderForm);

@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Disclaimer } from '@/components/Disclaimer';
+import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { GestationRing } from '@/components/ring/GestationRing';
 import { RowGroup } from '@/components/RowGroup';
-import { useIsPremium } from '@/hooks/useAppState';
-import { useToday } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n/TranslationContext';
-import { getNextEvent } from '@/models/eventSchedule';
 import { getCurrentPregnancy, type Mare } from '@/models/mare';
 import type { GestationProgress } from '@/selectors/gestationProgress';
-import { listTimelineEvents } from '@/selectors/timeline';
 
+import { CalciumCard } from './CalciumCard';
+import { TodayActions } from './TodayActions';
+import { UpcomingEvents } from './UpcomingEvents';
 import { CallVetButton } from '../shared/CallVetButton';
-import { EventRow } from '../shared/EventRow';
 import { WindowCard } from '../shared/WindowCard';
 
 interface OngoingPregnancyProps {
@@ -25,19 +24,16 @@ interface OngoingPregnancyProps {
 export function OngoingPregnancy({ mare, progress }: OngoingPregnancyProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
-  const isPremium = useIsPremium();
-
-  const events = listTimelineEvents(getCurrentPregnancy(mare), today);
-  const nextEvent = getNextEvent(events, today);
-  const overdueEvents = isPremium ? events.filter((event) => event.status === 'overdue') : [];
-  const openWindow = (): void => navigation.navigate('FoalingWindow', { mareId: mare.id });
+  const pregnancy = getCurrentPregnancy(mare);
+  const { gestationDay, isFoalingNear } = progress;
+  const params = { mareId: mare.id };
+  const openWindow = (): void => navigation.navigate('FoalingWindow', params);
 
   return (
     <>
       <GestationRing
-        gestationDay={progress.gestationDay}
-        eventDays={events.map((event) => event.gestationDay)}
+        gestationDay={gestationDay}
+        eventDays={pregnancy.events.map((event) => event.gestationDay)}
         onPress={openWindow}
       />
       <WindowCard progress={progress} onPress={openWindow} testID="foaling-window" />
@@ -51,21 +47,20 @@ export function OngoingPregnancy({ mare, progress }: OngoingPregnancyProps): Rea
           <Disclaimer />
         </Notice>
       )}
-      {(nextEvent !== undefined || overdueEvents.length > 0) && (
+      {isFoalingNear && <CalciumCard pregnancy={pregnancy} />}
+      {isFoalingNear && !mare.vetPhone && (
         <RowGroup>
-          {overdueEvents.map((event) => (
-            <EventRow key={event.id} mareId={mare.id} event={event} />
-          ))}
-          {nextEvent && (
-            <EventRow
-              mareId={mare.id}
-              event={nextEvent}
-              detailPrefix={t('events.next')}
-              testID="next-event"
-            />
-          )}
+          <ListRow
+            icon="phone-plus-outline"
+            tone="window"
+            title={t('vet.request.title')}
+            detail={t('vet.request.message')}
+            onPress={() => navigation.navigate('Vet', params)}
+          />
         </RowGroup>
       )}
+      <UpcomingEvents mare={mare} />
+      {!isFoalingNear && <TodayActions mare={mare} isFoalingNear={false} />}
     </>
   );
 }

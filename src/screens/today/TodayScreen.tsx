@@ -6,8 +6,8 @@ import { useTranslation } from '@/i18n/TranslationContext';
 import { getSelectedMare } from '@/selectors/mares';
 
 import { MareToday } from './MareToday';
-import { UnreadableDataBanner } from './TodayBanner';
 import { NoMareState } from '../shared/NoMareState';
+import { UnreadableDataBanner } from '../shared/UnreadableDataBanner';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
