@@ -42,6 +42,6 @@ export async function captureScreen(page: Page, outputPath: string) {
   const hiddenHeight = await page.evaluate(measureHiddenHeight);
   const height = Math.min(MAX_CAPTURE_HEIGHT, viewport.height + hiddenHeight);
   await page.setViewportSize({ ...viewport, height });
-  await page.screenshot({ path: outputPath });
+  await page.screenshot({ path: outputPath, style: '.system-banner { display: none !important }' });
   await page.setViewportSize(viewport);
 }

@@ -129,3 +129,8 @@
     padding-left: 20px;
   }
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on; both phone platforms apply it. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

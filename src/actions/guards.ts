@@ -22,10 +22,15 @@ export function assertFreeSlot({ store }: AppContext): void {
   }
 }
 
+export function assertNotArchived(mare: Mare): void {
+  if (mare.isArchived)
+    throw new ActionError(`Mare ${mare.id} is archived`, 'common.errors.archived');
+}
+
 export function assertEditable({ store }: AppContext, mare: Mare): void {
-  const access = getMareAccess(store.getState(), mare);
-  if (access !== 'editable') {
-    throw new ActionError(`Mare ${mare.id} has access ${access}`, `common.errors.${access}`);
+  assertNotArchived(mare);
+  if (getMareAccess(store.getState(), mare) === 'overLimit') {
+    throw new ActionError(`Mare ${mare.id} has access overLimit`, 'common.errors.overLimit');
   }
 }
 

@@ -9,12 +9,13 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'soft' | 'text' | 'danger' | 'dangerText' | 'emergency';
+type ButtonVariant = 'primary' | 'soft' | 'text' | 'muted' | 'danger' | 'dangerText' | 'emergency';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> = {
   primary: { background: 'primary', foreground: 'primaryText' },
   soft: { background: 'primarySoft', foreground: 'primary' },
   text: { foreground: 'primary' },
+  muted: { foreground: 'textMuted' },
   danger: { background: 'dangerSoft', foreground: 'danger' },
   dangerText: { foreground: 'danger' },
   emergency: { background: 'emergency', foreground: 'emergencyText' },
@@ -23,6 +24,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground
 const SIZES = {
   small: { minHeight: 44, textVariant: 'smallLabel', iconSize: 20 },
   regular: { minHeight: 52, textVariant: 'label', iconSize: 22 },
+  tall: { minHeight: 64, textVariant: 'label', iconSize: 22 },
   large: { minHeight: 68, textVariant: 'largeLabel', iconSize: 26 },
 } as const;
 

@@ -4,6 +4,7 @@ import { idSchema, noteSchema, shortTextSchema, timestampSchema } from './fields
 import { storedImageSchema } from './photos';
 
 export const FOAL_SEXES = ['colt', 'filly'] as const;
+export const MAX_FOALS_PER_PREGNANCY = 2;
 
 export const foalSchema = v.object({
   id: idSchema,

@@ -19,6 +19,7 @@ export const settingsSchema = v.object({
   selectedMareId: v.optional(idSchema),
   /** The mares that the user chose to keep editable when the plan has too few slots. */
   preferredEditableMareIds: v.array(idSchema),
+  hasRequestedReview: v.boolean(),
   lastBackupAt: v.optional(timestampSchema),
   ...nameSettingsEntries,
 });
@@ -36,5 +37,6 @@ export function createDefaultSettings(language: Language): Settings {
     calciumUnit: 'ppm',
     temperatureUnit: 'celsius',
     preferredEditableMareIds: [],
+    hasRequestedReview: false,
   };
 }

@@ -10,18 +10,17 @@ import { useAppState } from '@/hooks/useAppState';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { coreScreens } from './groups/coreScreens';
+import { foalingScreens } from './groups/foalingScreens';
 import { logScreens } from './groups/logScreens';
 import { planScreens } from './groups/planScreens';
 import type { StackRoutes } from './routes';
 import { Stack } from './Stack';
+import { useInitialState } from './useInitialState';
 import { useNotificationTaps } from './useNotificationTaps';
 
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
-  const initialRouteName = useAppState(({ loadStatus, mares, unreadableKeys }) => {
-    if (loadStatus !== 'ready') return 'Recovery';
-    return mares.length > 0 || unreadableKeys.length > 0 ? 'Tabs' : 'Welcome';
-  });
+  const initialState = useInitialState();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
@@ -31,14 +30,16 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
       ref={navigation}
+      initialState={initialState}
       onReady={() => setIsNavigationReady(true)}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {coreScreens}
         {planScreens}
         {logScreens}
+        {foalingScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

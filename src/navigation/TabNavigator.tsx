@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { LogScreen } from '@/screens/log/LogScreen';
 import { MareScreen } from '@/screens/mare/MareScreen';
+import { TimerStrip } from '@/screens/shared/TimerStrip';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 
@@ -12,7 +13,12 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
-  return <TabBar {...props} />;
+  return (
+    <>
+      <TimerStrip />
+      <TabBar {...props} />
+    </>
+  );
 }
 
 export function TabNavigator(): ReactNode {

@@ -23,6 +23,8 @@ export function openNotificationTarget(
       return navigation.navigate('FoalingWindow', { mareId: target.mareId });
     case 'quickLog':
       return navigation.navigate('QuickLog', { mareId: target.mareId });
+    case 'foaling':
+      return navigation.navigate('Foaling', { mareId: target.mareId });
     case 'event':
       return navigation.navigate('Event', { mareId: target.mareId, eventId: target.eventId });
   }

@@ -87,16 +87,18 @@ function setUnsavedFlag({ store }: AppContext, mareId: string, isUnsaved: boolea
   });
 }
 
-function persistWithRetry(context: AppContext, mareId: string): Promise<void> {
+function persistWithRetry(context: AppContext, previousMare: Mare): Promise<void> {
+  const mareId = previousMare.id;
   return context.enqueueWrite(async () => {
     try {
       const mare = findById(context.store.getState().mares, mareId);
       if (mare) await writeMare(context, mare);
       setUnsavedFlag(context, mareId, false);
+      await deleteDetachedData(context, previousMare, mare);
     } catch {
       setUnsavedFlag(context, mareId, true);
       context.services.clock.setTimer(
-        () => void persistWithRetry(context, mareId),
+        () => void persistWithRetry(context, previousMare),
         WRITE_RETRY_DELAY_MS,
       );
     }
@@ -112,8 +114,9 @@ export function updateMareOptimistically(
   mareId: string,
   update: (mare: Mare) => Mare,
 ): Promise<void> {
-  publishMare(context, update(getStoredMare(context, mareId)));
-  return persistWithRetry(context, mareId);
+  const previousMare = getStoredMare(context, mareId);
+  publishMare(context, update(previousMare));
+  return persistWithRetry(context, previousMare);
 }
 
 /** Removes the mare's key in one atomic step, then her logs and photo files. */

@@ -90,6 +90,7 @@ export const common: CzechCatalogue<typeof source> = {
       'Záznam dosáhl největší možné velikosti. Nejdřív zkraťte nebo smažte starší poznámky.',
     tooLong: 'Použijte nejvýše %{maxLength} znaků. Teď jich je %{length}.',
     dateRequired: 'Vyberte datum.',
+    checkFields: 'Neuloženo. Opravte označená pole.',
     unsaved:
       'Časovače běží, ale časy se zatím nepodařilo uložit. Nechte aplikaci otevřenou a uvolněte místo.',
     futureDate: 'Toto datum je v budoucnosti. Vyberte dnešek nebo dřívější den.',

@@ -83,6 +83,7 @@ export const common = {
       'This record has reached its size limit. Shorten or delete some older notes first.',
     tooLong: 'Use at most %{maxLength} characters. This has %{length}.',
     dateRequired: 'Choose a date.',
+    checkFields: 'Not saved yet. Check what is marked above.',
     unsaved:
       'Timers are running, but the times could not be saved yet. Keep the app open and free some space.',
     futureDate: 'That date is in the future. Choose today or an earlier day.',

@@ -4,10 +4,13 @@ import { calcium } from './calcium';
 import { calendar } from './calendar';
 import { common } from './common';
 import { events } from './events';
+import { foaling } from './foaling';
 import { foalingWindow } from './foalingWindow';
+import { foals } from './foals';
 import { gestation } from './gestation';
 import { log } from './log';
 import { mare } from './mare';
+import { newborn } from './newborn';
 import { notifications } from './notifications';
 import { plans } from './plans';
 import { pregnancy } from './pregnancy';
@@ -25,10 +28,13 @@ export const en = {
   calendar,
   common,
   events,
+  foaling,
   foalingWindow,
+  foals,
   gestation,
   log,
   mare,
+  newborn,
   notifications,
   plans,
   pregnancy,

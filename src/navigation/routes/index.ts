@@ -53,7 +53,15 @@ type LogRoutes = {
   PregnancyLog: PregnancyParams;
 };
 
-export type StackRoutes = CoreRoutes & PlanRoutes & LogRoutes;
+type FoalingRoutes = {
+  Foaling: MareParams;
+  FoalingTimes: MareParams;
+  BirthRecord: PregnancyParams & { foalId?: string };
+  Offspring: MareParams;
+  Foal: PregnancyParams & { foalId: string };
+};
+
+export type StackRoutes = CoreRoutes & PlanRoutes & LogRoutes & FoalingRoutes;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point.

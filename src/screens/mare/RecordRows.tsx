@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useTranslation } from '@/i18n/TranslationContext';
 import type { Mare } from '@/models/mare';
+import { getFoalName, listOffspring } from '@/selectors/offspring';
 
 export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
   const { t } = useTranslation();
@@ -13,6 +14,14 @@ export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
 
   return (
     <RowGroup title={t('mare.sections.records')}>
+      <ListRow
+        icon="horseshoe"
+        title={t('foals.offspring')}
+        detail={listOffspring(mare)
+          .map(({ foal }) => getFoalName(t, foal))
+          .join(', ')}
+        onPress={() => navigation.navigate('Offspring', params)}
+      />
       <ListRow
         icon="history"
         title={t('pregnancy.earlier.title')}

@@ -14,6 +14,7 @@ import { getGestationLength } from '@/models/pregnancy';
 import { formatOutcome, formatRisks } from '@/selectors/pregnancySummary';
 
 import { getEventIcon } from '../shared/eventPresentation';
+import { PregnancyFoals } from '../shared/PregnancyFoals';
 import { type MareScreenProps, withMare } from '../shared/withMare';
 
 function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): ReactNode {
@@ -41,6 +42,7 @@ function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): 
         <ValueRow label={t('pregnancy.sire')} value={pregnancy.sire ?? t('common.notRecorded')} />
         <ValueRow label={t('pregnancy.risksTitle')} value={risks || t('pregnancy.noRisks')} />
       </RowGroup>
+      <PregnancyFoals mare={mare} pregnancy={pregnancy} />
       {pregnancy.breedings.length > 0 && (
         <RowGroup title={t('pregnancy.record.history')}>
           {pregnancy.breedings.map((breeding) => (

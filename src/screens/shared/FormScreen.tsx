@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
 import { FieldError } from '@/components/form/Field';
 import { KeyboardScreen } from '@/components/form/KeyboardScreen';
 import type { SchemaForm } from '@/components/form/useSchemaForm';
@@ -55,7 +56,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   ...headerProps
 }: FormScreenProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const { isBusy, errorMessage, submitForm } = useFormSubmission(isDirty);
   const saveForm = form.handleSubmit((values) =>
     submitForm({ successMessage: t('common.saved'), ...getSubmission(values) }),
@@ -64,6 +65,10 @@ export function FormScreen<Input extends FieldValues, Output>({
   const footer = (
     <>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
+      {/* The field with the error may be scrolled out of view. */}
+      {Object.keys(errors).length > 0 && (
+        <Footnote icon="arrow-up" color="danger" text={t('common.errors.checkFields')} />
+      )}
       <Button
         label={saveLabel ?? t('common.save')}
         isBusy={isBusy}

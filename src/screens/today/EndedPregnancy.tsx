@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { resumePregnancy } from '@/actions/pregnancies';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Column } from '@/components/Layout';
 import { useIsEditable } from '@/hooks/useAppState';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useTranslation } from '@/i18n/TranslationContext';
 import type { Mare } from '@/models/mare';
 import type { EndedOutcome } from '@/models/pregnancy';
-import { SPACING } from '@/theme/metrics';
 
 import { NextSteps } from './NextSteps';
+import { OutcomeHeading } from './OutcomeHeading';
 import { LossAdvice } from '../shared/LossAdvice';
 
 interface EndedPregnancyProps {
@@ -27,14 +24,10 @@ export function EndedPregnancy({ mare, outcome }: EndedPregnancyProps): ReactNod
 
   return (
     <>
-      <Column gap="sm" style={styles.heading}>
-        <AppText role="heading" variant="title" isCentered>
-          {t(`pregnancy.ended.${outcome}`)}
-        </AppText>
-        <AppText color="textMuted" isCentered>
-          {t('pregnancy.ended.recordsKept')}
-        </AppText>
-      </Column>
+      <OutcomeHeading
+        title={t(`pregnancy.ended.${outcome}`)}
+        detail={t('pregnancy.ended.recordsKept')}
+      />
       {outcome !== 'notInFoal' && <LossAdvice mare={mare} />}
       <NextSteps mare={mare} />
       {canResume && (
@@ -51,7 +44,3 @@ export function EndedPregnancy({ mare, outcome }: EndedPregnancyProps): ReactNod
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingVertical: SPACING.lg },
-});

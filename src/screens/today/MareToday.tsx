@@ -10,6 +10,7 @@ import { CONTENT_COLUMN, SPACING } from '@/theme/metrics';
 import { ThemeContext } from '@/theme/ThemeContext';
 
 import { EndedPregnancy } from './EndedPregnancy';
+import { FoaledPregnancy } from './FoaledPregnancy';
 import { OngoingPregnancy } from './OngoingPregnancy';
 import { TodayActions } from './TodayActions';
 import { TodayBanner } from './TodayBanner';
@@ -27,7 +28,13 @@ export function MareToday({ mare }: { readonly mare: Mare }): ReactNode {
       <SceneLayout scene={<TodayHeader mare={mare} />}>
         <TodayBanner mare={mare} />
         {progress && <OngoingPregnancy mare={mare} progress={progress} />}
-        {!progress && outcome === 'ongoing' && <NoBreedingState mare={mare} />}
+        {!progress && outcome === 'ongoing' && (
+          <>
+            <NoBreedingState mare={mare} />
+            <TodayActions mare={mare} isFoalingNear={false} />
+          </>
+        )}
+        {outcome === 'foaled' && <FoaledPregnancy mare={mare} />}
         {outcome !== 'ongoing' && outcome !== 'foaled' && (
           <EndedPregnancy mare={mare} outcome={outcome} />
         )}

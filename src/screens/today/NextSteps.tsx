@@ -15,10 +15,25 @@ export function NextSteps({ mare }: { readonly mare: Mare }): ReactNode {
   const navigation = useNavigation();
   const isEditable = useIsEditable(mare);
   const pregnancy = getCurrentPregnancy(mare);
+  const { outcome, foalingSession } = pregnancy;
   const params = { mareId: mare.id };
 
   return (
     <RowGroup>
+      {(outcome === 'foaled' || outcome === 'stillborn') && foalingSession && !mare.isArchived && (
+        <ListRow
+          icon="timer-outline"
+          title={t(`foaling.titles.${outcome}`)}
+          onPress={() => navigation.navigate('Foaling', params)}
+        />
+      )}
+      {isEditable && (
+        <ListRow
+          icon="notebook-edit-outline"
+          title={t('log.quickLog')}
+          onPress={() => navigation.navigate('QuickLog', params)}
+        />
+      )}
       <ListRow
         icon="clipboard-text-outline"
         title={t('pregnancy.record.title')}

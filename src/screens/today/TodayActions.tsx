@@ -37,6 +37,14 @@ export function TodayActions({ mare, isFoalingNear }: TodayActionsProps): ReactN
           testID="quick-log-button"
         />
       )}
+      <Button
+        variant={isFoalingNear ? 'primary' : 'soft'}
+        isFlexible
+        icon={hasIcons ? 'timer-outline' : undefined}
+        label={t('foaling.mode')}
+        onPress={() => navigation.navigate('Foaling', params)}
+        testID="foaling-mode-button"
+      />
     </Row>
   );
 }

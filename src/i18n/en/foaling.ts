@@ -1,0 +1,91 @@
+export const foaling = {
+  mode: 'Foaling mode',
+  titles: {
+    ongoing: 'Foaling',
+    foaled: 'Newborn 1-2-3',
+    stillborn: 'Caring for the mare',
+  },
+  day: 'Day %{day}',
+  disclaimer: 'General guidance, not veterinary advice.',
+  notificationsOff: 'Timers alert you only on this screen, so keep it open.',
+  keepOpen:
+    'Keep this screen open and your ringer on. It stays lit, and the timer runs even if you leave.',
+  question: 'What do you see first?',
+  startTimer: 'Waters broke: start timer',
+  foalBorn: 'Foal born',
+  alreadyFoaled: 'She has already foaled',
+  started: 'Started %{time}',
+  callNow: 'Call your vet now',
+  overdue: '20 minutes have passed since the waters broke and the foal is not out.',
+  timers: {
+    stageTwo: 'Stage two',
+    stand: 'Standing',
+    nurse: 'Nursing',
+    placenta: 'Placenta',
+  },
+  whiteSac: {
+    title: 'White sac',
+    appearance: 'Thin, pale and see-through.',
+    meaning: 'This is normal.',
+    guidance: 'A white sac is normal. Stay quiet, and watch for two front feet and a nose.',
+  },
+  redBag: {
+    title: 'Red bag',
+    appearance: 'Dark red and velvety.',
+    meaning: 'Emergency: call the vet now.',
+    danger: 'Red bag: the foal is losing its oxygen.',
+    firstAid:
+      'If no vet is there or on the phone, open the bag at once. Nick it with scissors, tear it wide and help the foal out.',
+    undo: 'It is not a red bag',
+  },
+  warningTitle: 'Call before 20 minutes if',
+  warningSigns: {
+    nothingShows: 'Nothing, or only one foot, shows after 5–10 minutes.',
+    wrongPosition: 'There is no head, or the soles face up.',
+    noProgress: 'Progress stops. Walk her while you wait.',
+  },
+  normalTitle: 'What is normal',
+  normalSigns: {
+    position: 'Two front feet, one ahead, soles down, then the nose on the knees.',
+    nose: 'The sac tears. If it still covers the nose once the chest is out, clear it.',
+    cord: 'The cord breaks by itself. Do not cut it.',
+  },
+  falseAlarm: {
+    label: 'False alarm',
+    title: 'Was it a false alarm?',
+    message: 'If her waters really broke and labour has stopped, call your vet instead.',
+    confirm: 'Stop the timer',
+  },
+  stillbirth: {
+    label: 'The foal did not survive',
+    title: 'We’re so sorry',
+    message: 'Only the placenta timer will keep running, because your mare still needs watching.',
+    confirm: 'Record it',
+    undo: 'Undo: the foal is alive',
+  },
+  undoBirth: {
+    label: 'Undo: not born yet',
+    title: 'Undo the birth?',
+    message: 'She will be in foal again. The newborn times and any birth record are removed.',
+    confirm: 'Undo the birth',
+  },
+  times: {
+    title: 'Correct the times',
+    correctionHint: 'The timers and their notifications follow these times.',
+    birthHint: 'When was the foal born? If you are not sure, choose the earlier time.',
+    fields: {
+      stageTwoAt: 'Waters broke',
+      bornAt: 'Born',
+      standAt: 'Stood',
+      nurseAt: 'Nursed',
+      placentaAt: 'Placenta passed',
+    },
+    errors: {
+      future: 'A time is in the future. Check the date and the time.',
+      beforeBreeding: 'A date is before her last breeding. Check the month and the year.',
+      beforeStageTwo:
+        'The birth cannot be before the waters broke. Both can be changed under “Correct the times”.',
+      beforeBirth: 'Standing, nursing and the placenta cannot be before the birth.',
+    },
+  },
+};

@@ -1,0 +1,66 @@
+export const foals = {
+  offspring: 'Offspring',
+  birthRecord: 'Birth record',
+  addRecord: 'Fill in the birth record',
+  edit: 'Edit birth record',
+  delete: 'Delete birth record',
+  addSecond: 'Add a second foal',
+  emptyTitle: 'No foals yet',
+  emptyMessage: 'Each foal appears here once its birth is recorded in Foaling mode.',
+  openToday: 'Go to Today',
+  name: 'Name',
+  nameHint: 'You can add it later.',
+  sex: 'Sex',
+  sexRequired: 'Choose colt or filly.',
+  sexes: {
+    colt: 'Colt',
+    filly: 'Filly',
+  },
+  unnamed: {
+    colt: 'Unnamed colt',
+    filly: 'Unnamed filly',
+  },
+  dam: 'Dam',
+  sire: 'Sire',
+  colour: 'Colour',
+  markings: 'Markings',
+  markingsExample: 'Star, two white socks…',
+  bornOn: 'Foal born %{time}',
+  carried: {
+    one: 'Carried for %{count} day',
+    other: 'Carried for %{count} days',
+  },
+  age: {
+    today: 'Born today',
+    days: {
+      one: '%{count} day old',
+      other: '%{count} days old',
+    },
+    months: {
+      one: '%{count} month old',
+      other: '%{count} months old',
+    },
+    years: {
+      one: '%{count} year old',
+      other: '%{count} years old',
+    },
+  },
+  colours: {
+    colt: {
+      bay: 'Bay',
+      chestnut: 'Chestnut',
+      black: 'Black',
+      grey: 'Grey',
+      dun: 'Dun',
+      pinto: 'Pinto',
+    },
+    filly: {
+      bay: 'Bay',
+      chestnut: 'Chestnut',
+      black: 'Black',
+      grey: 'Grey',
+      dun: 'Dun',
+      pinto: 'Pinto',
+    },
+  },
+};
