@@ -4,11 +4,13 @@ import type { KeyValueStore } from '@/services/keyValueStore';
 import type { Services } from '@/services/services';
 import { randomUUID } from 'expo-crypto';
 
+import { browserBackupFiles } from './browserBackupFiles';
 import { mountDevPanel } from '../panel/mountDevPanel';
 import { parseQuerySeed } from '../sampleData/querySeed';
 import type { StandInControls } from '../standInControls';
 import { createBrowserDevice } from './browserDevice';
 import { browserDialogs } from './browserDialogs';
+import { browserDocumentRenderer } from './browserDocumentRenderer';
 import { loadBrowserFileStore } from './browserFileStore';
 import { createBrowserNotifier } from './browserNotifier';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
@@ -16,6 +18,7 @@ import { browserShareSheet } from './browserShareSheet';
 import { browserTimePicker } from './browserTimePicker';
 import { isStorageEmpty, loadStandInControls, writeSeed } from './previewStorage';
 import { createFakeBilling } from '../standIns/fakeBilling';
+import { createFakeNameService } from '../standIns/fakeNameService';
 import './preview.css';
 
 function createBrowserKeyValueStore(controls: StandInControls): KeyValueStore {
@@ -49,8 +52,11 @@ export async function startBrowserPreview(): Promise<Services> {
     createId: randomUUID,
     device: createBrowserDevice(controls),
     dialogs: browserDialogs,
+    documentRenderer: browserDocumentRenderer,
+    backupFiles: browserBackupFiles,
     fileStore: await loadBrowserFileStore(),
     keyValueStore: createBrowserKeyValueStore(controls),
+    nameService: createFakeNameService(controls, clock),
     notifier: createBrowserNotifier(clock, controls),
     photoPicker: createBrowserPhotoPicker(controls),
     shareSheet: browserShareSheet,

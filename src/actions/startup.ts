@@ -2,6 +2,7 @@ import type { AppContext } from '@/storage/appContext';
 import { loadAppState } from '@/storage/loadAppState';
 
 import { recordTransaction, refreshEntitlement } from './billing';
+import { sendPendingNameReports } from './nameReports';
 import { syncNotifications, watchNotificationInputs } from './syncNotifications';
 
 /** Loads the records, then deletes the files that the previous launch shared. Never rejects. */
@@ -12,7 +13,11 @@ export async function startApp(context: AppContext): Promise<void> {
 
 /** Runs on launch and on each return to the foreground, which also retries a failed task. */
 function runForegroundTasks(context: AppContext): void {
-  void Promise.allSettled([syncNotifications(context, 'all'), refreshEntitlement(context)]);
+  void Promise.allSettled([
+    syncNotifications(context, 'all'),
+    refreshEntitlement(context),
+    sendPendingNameReports(context),
+  ]);
 }
 
 /** Starts the work that needs no screen. Call it after `startApp`; the result stops it. */

@@ -6,10 +6,13 @@ import type { Services } from '@/services/services';
 import { alertDialogs } from './alertDialogs';
 import { readAppConfig } from './appConfig';
 import { asyncKeyValueStore } from './asyncKeyValueStore';
+import { expoBackupFiles } from './expoBackupFiles';
 import { expoDevice } from './expoDevice';
+import { expoDocumentRenderer } from './expoDocumentRenderer';
 import { expoFileStore } from './expoFileStore';
 import { createExpoNotifier } from './expoNotifier';
 import { createExpoPhotoPicker } from './expoPhotoPicker';
+import { createHttpNameService } from './httpNameService';
 import { createStoreBilling } from './storeBilling';
 import { systemClock } from './systemClock';
 import { systemShareSheet } from './systemShareSheet';
@@ -23,8 +26,11 @@ export function createDeviceServices(): Services {
     createId: randomUUID,
     device: expoDevice,
     dialogs: alertDialogs,
+    documentRenderer: expoDocumentRenderer,
+    backupFiles: expoBackupFiles,
     fileStore: expoFileStore,
     keyValueStore: asyncKeyValueStore,
+    nameService: createHttpNameService(appConfig.nameServiceUrl),
     notifier: createExpoNotifier(),
     photoPicker: createExpoPhotoPicker(async (uri) => new File(uri).size),
     shareSheet: systemShareSheet,

@@ -9,14 +9,19 @@ import { type ReactNode, useState } from 'react';
 import { useAppState } from '@/hooks/useAppState';
 import { useTheme } from '@/theme/ThemeContext';
 
+import { backupScreens } from './groups/backupScreens';
 import { coreScreens } from './groups/coreScreens';
 import { foalingScreens } from './groups/foalingScreens';
+import { guideScreens } from './groups/guideScreens';
 import { logScreens } from './groups/logScreens';
+import { nameScreens } from './groups/nameScreens';
 import { planScreens } from './groups/planScreens';
+import { sharingScreens } from './groups/sharingScreens';
 import type { StackRoutes } from './routes';
 import { Stack } from './Stack';
 import { useInitialState } from './useInitialState';
 import { useNotificationTaps } from './useNotificationTaps';
+import { usePendingPhoto } from './usePendingPhoto';
 
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
@@ -25,7 +30,9 @@ export function RootNavigator(): ReactNode {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   const hasRecords = useAppState((state) => state.loadStatus === 'ready');
-  useNotificationTaps(navigation, isNavigationReady && hasRecords);
+  const canNavigate = isNavigationReady && hasRecords;
+  useNotificationTaps(navigation, canNavigate);
+  usePendingPhoto(navigation, canNavigate);
 
   return (
     <NavigationContainer
@@ -40,6 +47,10 @@ export function RootNavigator(): ReactNode {
         {planScreens}
         {logScreens}
         {foalingScreens}
+        {nameScreens}
+        {backupScreens}
+        {sharingScreens}
+        {guideScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { GuidesScreen } from '@/screens/guides/GuidesScreen';
 import { LogScreen } from '@/screens/log/LogScreen';
 import { MareScreen } from '@/screens/mare/MareScreen';
 import { TimerStrip } from '@/screens/shared/TimerStrip';
@@ -27,6 +28,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Timeline" component={TimelineScreen} />
       <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Guides" component={GuidesScreen} />
       <Tab.Screen name="Mare" component={MareScreen} />
     </Tab.Navigator>
   );

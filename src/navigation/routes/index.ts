@@ -3,7 +3,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { PremiumFeature } from '@/models/entitlement';
 import type { VetPromptReason } from '@/models/milkCalcium';
 
+import type { BackupRoutes } from './backup';
+import type { GuideRoutes } from './guides';
+import type { NameRoutes } from './names';
 import type { MareParams, PregnancyParams } from './params';
+import type { SharingRoutes } from './sharing';
 
 export type TimelineView = 'events' | 'calendar' | 'reminders';
 export type PaywallReason = PremiumFeature | 'addMare' | 'unarchive' | 'readOnly' | 'general';
@@ -61,7 +65,14 @@ type FoalingRoutes = {
   Foal: PregnancyParams & { foalId: string };
 };
 
-export type StackRoutes = CoreRoutes & PlanRoutes & LogRoutes & FoalingRoutes;
+export type StackRoutes = CoreRoutes &
+  PlanRoutes &
+  LogRoutes &
+  FoalingRoutes &
+  NameRoutes &
+  BackupRoutes &
+  SharingRoutes &
+  GuideRoutes;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point.

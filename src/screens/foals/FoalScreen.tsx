@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Landscape } from '@/components/art/Landscape';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ValueRow } from '@/components/ValueRow';
@@ -71,6 +72,18 @@ function FoalPage({ mare, params }: MareScreenProps<'Foal'>): ReactNode {
         {listFoalingTimes(translator, pregnancy.foalingSession).map((time) => (
           <ValueRow key={time.label} {...time} />
         ))}
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="share-variant-outline"
+          title={t('mare.rows.share')}
+          onPress={() => navigation.navigate('Share', pregnancyParams)}
+        />
+        <ListRow
+          icon="creation"
+          title={t('mare.rows.foalNames')}
+          onPress={() => navigation.navigate('Names', params)}
+        />
       </RowGroup>
       {!mare.isArchived && pregnancy.foals.length < MAX_FOALS_PER_PREGNANCY && (
         <Button

@@ -14,6 +14,7 @@ import { getSelectedMare } from '@/selectors/mares';
 
 import { LogHistory } from './LogHistory';
 import { NoMareState } from '../shared/NoMareState';
+import { WatchTeamButton } from '../sharing/WatchTeamButton';
 
 function MareLog({ mare }: { readonly mare: Mare }): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ function MareLog({ mare }: { readonly mare: Mare }): ReactNode {
 
   const headerButtons = (
     <>
+      {progress && <WatchTeamButton mare={mare} variant="icon" />}
       {isEditable && (
         <Button
           size="small"

@@ -27,10 +27,20 @@ export function AppRows(): ReactNode {
         onPress={() => navigation.navigate('NotificationSettings')}
       />
       <ListRow
+        icon="cellphone-arrow-down"
+        title={t('mare.rows.backup')}
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <ListRow
         icon="star-outline"
         title={t('plans.title')}
         detail={t(`plans.tiers.${tier}`)}
         onPress={() => navigation.navigate('Plan')}
+      />
+      <ListRow
+        icon="information-outline"
+        title={t('mare.rows.licences')}
+        onPress={() => navigation.navigate('Licences')}
       />
     </RowGroup>
   );

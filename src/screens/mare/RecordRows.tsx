@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useTranslation } from '@/i18n/TranslationContext';
-import type { Mare } from '@/models/mare';
+import { getCurrentPregnancy, type Mare } from '@/models/mare';
 import { getFoalName, listOffspring } from '@/selectors/offspring';
 
 export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { outcome } = getCurrentPregnancy(mare);
   const params = { mareId: mare.id };
 
   return (
@@ -21,6 +22,23 @@ export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
           .map(({ foal }) => getFoalName(t, foal))
           .join(', ')}
         onPress={() => navigation.navigate('Offspring', params)}
+      />
+      <ListRow
+        icon="image-multiple-outline"
+        title={t('mare.rows.photos')}
+        onPress={() => navigation.navigate('Photos', params)}
+      />
+      {(outcome === 'ongoing' || outcome === 'foaled') && (
+        <ListRow
+          icon="creation"
+          title={t('mare.rows.foalNames')}
+          onPress={() => navigation.navigate('Names', params)}
+        />
+      )}
+      <ListRow
+        icon="share-variant-outline"
+        title={t('mare.rows.share')}
+        onPress={() => navigation.navigate('Share', params)}
       />
       <ListRow
         icon="history"

@@ -14,6 +14,7 @@ import { getLandscapePalette } from '@/theme/landscapes';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
 
+import { ImportBackupButton } from '../backup/ImportBackupButton';
 import { LanguageChips } from '../shared/LanguageChips';
 import { RestorePurchasesButton } from '../shared/RestorePurchasesButton';
 
@@ -30,7 +31,7 @@ export function WelcomeScreen(): ReactNode {
         variant="text"
         size="small"
         label={t('welcome.lookAround')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Guides' })}
       />
     </View>
   );
@@ -52,6 +53,7 @@ export function WelcomeScreen(): ReactNode {
         <Column gap="xs" style={{ paddingBottom: insets.bottom }}>
           <Button label={t('mare.addFirst')} onPress={() => navigation.navigate('AddMare')} />
           <Row isWrapping gap="xs">
+            <ImportBackupButton />
             <RestorePurchasesButton />
           </Row>
           <AppText variant="detail" color="textMuted" isCentered>

@@ -69,6 +69,16 @@ function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): 
           title={t('common.tabs.Log')}
           onPress={() => navigation.navigate('PregnancyLog', params)}
         />
+        <ListRow
+          icon="image-multiple-outline"
+          title={t('mare.rows.photos')}
+          onPress={() => navigation.navigate('Photos', params)}
+        />
+        <ListRow
+          icon="share-variant-outline"
+          title={t('mare.rows.share')}
+          onPress={() => navigation.navigate('Share', params)}
+        />
       </RowGroup>
     </Screen>
   );

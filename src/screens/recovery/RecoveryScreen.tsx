@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { deleteUnreadableData, exportRawData, retryLoading } from '@/actions/recovery';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
@@ -11,6 +12,8 @@ import { useAppState } from '@/hooks/useAppState';
 import { useConfirm } from '@/hooks/useConfirm';
 import { type BoundAction, useRunAction } from '@/hooks/useRunAction';
 import { useTranslation } from '@/i18n/TranslationContext';
+
+import { ImportBackupButton } from '../backup/ImportBackupButton';
 
 export function RecoveryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -67,6 +70,9 @@ export function RecoveryScreen(): ReactNode {
           />
         )}
       </RowGroup>
+      <Row>
+        <ImportBackupButton />
+      </Row>
     </Screen>
   );
 }

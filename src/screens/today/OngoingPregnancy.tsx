@@ -11,10 +11,12 @@ import { getCurrentPregnancy, type Mare } from '@/models/mare';
 import type { GestationProgress } from '@/selectors/gestationProgress';
 
 import { CalciumCard } from './CalciumCard';
+import { StageCards } from './StageCards';
 import { TodayActions } from './TodayActions';
 import { UpcomingEvents } from './UpcomingEvents';
 import { CallVetButton } from '../shared/CallVetButton';
 import { WindowCard } from '../shared/WindowCard';
+import { WatchTeamButton } from '../sharing/WatchTeamButton';
 
 interface OngoingPregnancyProps {
   readonly mare: Mare;
@@ -61,6 +63,8 @@ export function OngoingPregnancy({ mare, progress }: OngoingPregnancyProps): Rea
       )}
       <UpcomingEvents mare={mare} />
       {!isFoalingNear && <TodayActions mare={mare} isFoalingNear={false} />}
+      <StageCards mare={mare} gestationDay={gestationDay} />
+      <WatchTeamButton mare={mare} variant="row" />
     </>
   );
 }

@@ -1,0 +1,3 @@
+import type { BackupFiles } from '@/services/backupFiles';
+
+export const browserBackupFiles: BackupFiles = {};

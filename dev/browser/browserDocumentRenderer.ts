@@ -1,0 +1,3 @@
+import type { DocumentRenderer } from '@/services/documentRenderer';
+
+export const browserDocumentRenderer: DocumentRenderer = {};

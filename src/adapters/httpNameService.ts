@@ -1,0 +1,5 @@
+import type { NameService } from '@/services/nameService';
+
+export function createHttpNameService(baseUrl: string | undefined): NameService {
+  return { baseUrl };
+}

@@ -1,0 +1,3 @@
+export type GuideRoutes = {
+  Licences: undefined;
+};

@@ -1,0 +1,5 @@
+import type { PregnancyParams } from './params';
+
+export type NameRoutes = {
+  Names: PregnancyParams & { foalId?: string };
+};

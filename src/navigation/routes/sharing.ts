@@ -1,0 +1,6 @@
+import type { PregnancyParams } from './params';
+
+export type SharingRoutes = {
+  Photos: PregnancyParams;
+  Share: PregnancyParams;
+};

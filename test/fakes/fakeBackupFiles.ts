@@ -1,0 +1,6 @@
+import type { FakeDisk } from './fakeDisk';
+import type { FakeFileStore } from './fakeFileStore';
+
+export function createFakeBackupFiles(fileStore: FakeFileStore, disk: FakeDisk) {
+  return { fileStore, disk };
+}

@@ -1,0 +1,6 @@
+import type { FakeDisk } from './fakeDisk';
+import type { FakeFileStore } from './fakeFileStore';
+
+export function createFakeDocumentRenderer(fileStore: FakeFileStore, disk: FakeDisk) {
+  return { fileStore, disk };
+}
