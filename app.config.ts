@@ -48,7 +48,10 @@ export function createAppConfig(rootPath: string): ExpoConfig {
         backgroundColor: LIGHT_BACKGROUND,
       },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+      ],
     },
     plugins: [
       // Removes the entitlement only when it is listed before expo-notifications.
