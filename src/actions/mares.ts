@@ -10,9 +10,8 @@ import {
 } from '@/storage/mareStorage';
 
 import { assertDateNotInFuture } from './dateGuards';
-import { assertFreeSlot, editMare } from './guards';
+import { assertFreeSlot, assertNotArchived, editMare } from './guards';
 import { type ImageDraft, saveWithImage } from './images';
-import { selectMare } from './settings';
 
 interface NewMare {
   readonly name: string;
@@ -25,12 +24,12 @@ interface MareDetails extends Pick<Mare, 'name' | 'breedType'> {
   readonly photo: ImageDraft;
 }
 
-/** Adds and selects a mare. She starts with the vet of the newest mare that has one. */
+/** Adds a mare. She starts with the vet of the newest mare that has one. */
 export async function addMare(context: AppContext, input: NewMare): Promise<Mare> {
   const { clock, createId } = context.services;
   assertDateNotInFuture(context, input.breedingDate);
 
-  const mare = await saveWithImage(context, { draft: input.photo }, (photo) =>
+  return saveWithImage(context, { draft: input.photo }, (photo) =>
     insertMare(context, () => {
       assertFreeSlot(context);
       const mareWithVet = context.store.getState().mares.findLast(({ vetPhone }) => vetPhone);
@@ -42,8 +41,6 @@ export async function addMare(context: AppContext, input: NewMare): Promise<Mare
       };
     }),
   );
-  await selectMare(context, mare.id);
-  return mare;
 }
 
 export async function saveMareDetails(
@@ -62,13 +59,16 @@ export async function saveMareDetails(
   );
 }
 
-/** Allowed for a read-only mare too, because Call vet must reach the right number on every plan. */
+/** Allowed after a downgrade too, because Call vet must reach the right number on every plan. */
 export function saveVet(
   context: AppContext,
   mareId: string,
   { vetName, vetPhone }: Pick<Mare, 'vetName' | 'vetPhone'>,
 ): Promise<void> {
-  return updateMare(context, mareId, (mare) => ({ ...mare, vetName, vetPhone }));
+  return updateMare(context, mareId, (mare) => {
+    assertNotArchived(mare);
+    return { ...mare, vetName, vetPhone };
+  });
 }
 
 /** Saves a number typed during an emergency. A storage failure does not delay the call. */

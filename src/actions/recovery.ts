@@ -7,6 +7,13 @@ import { ActionError } from './errors';
 
 /** Reads storage again. Rejects when something is still unreadable. */
 export async function retryLoading(context: AppContext): Promise<void> {
+  const { unsavedMareIds } = context.store.getState();
+  if (unsavedMareIds.length > 0) {
+    throw new ActionError(
+      `Loading would discard unsavedMareIds ${unsavedMareIds.join()}`,
+      'common.errors.unsaved',
+    );
+  }
   await loadAppState(context);
   const { loadStatus, unreadableKeys } = context.store.getState();
   if (loadStatus !== 'ready' || unreadableKeys.length > 0) {

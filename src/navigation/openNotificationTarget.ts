@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 
 import type { NotificationTarget } from '@/models/notifications';
 
@@ -8,6 +8,11 @@ export function openNotificationTarget(
   navigation: NavigationContainerRef<StackRoutes>,
   target: NotificationTarget,
 ): void {
+  // `navigate` would reuse an open form of the same route and discard its unsaved input.
+  function pushScreen<Name extends keyof StackRoutes>(name: Name, params: StackRoutes[Name]): void {
+    navigation.dispatch(StackActions.push(name, params));
+  }
+
   switch (target.screen) {
     case 'today':
       return navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
@@ -22,10 +27,10 @@ export function openNotificationTarget(
     case 'window':
       return navigation.navigate('FoalingWindow', { mareId: target.mareId });
     case 'quickLog':
-      return navigation.navigate('QuickLog', { mareId: target.mareId });
+      return pushScreen('QuickLog', { mareId: target.mareId });
     case 'foaling':
       return navigation.navigate('Foaling', { mareId: target.mareId });
     case 'event':
-      return navigation.navigate('Event', { mareId: target.mareId, eventId: target.eventId });
+      return pushScreen('Event', { mareId: target.mareId, eventId: target.eventId });
   }
 }

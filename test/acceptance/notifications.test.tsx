@@ -158,6 +158,17 @@ describe('a tap on a notification', () => {
     expect(screen.getByText('Counted from 1 Aug 2026')).toBeOnTheScreen();
   });
 
+  it('keeps the unsaved input of an open form', async () => {
+    const app = await renderApp(setup);
+    await pressButton('Quick log');
+    await typeText('Note', 'Pawing');
+
+    await runAndSettle(() => app.notifier.emitTap({ screen: 'quickLog', mareId: luna.id }));
+    await pressButton('Close');
+
+    expect(screen.getByDisplayValue('Pawing')).toBeOnTheScreen();
+  });
+
   it('says so when the mare was deleted', async () => {
     const app = await renderApp(setup);
 

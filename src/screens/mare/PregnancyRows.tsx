@@ -72,7 +72,7 @@ export function PregnancyRows({ mare }: { readonly mare: Mare }): ReactNode {
           icon="stethoscope"
           title={mare.vetName ?? t('vet.rowTitle')}
           detail={mare.vetPhone ?? t('vet.noPhone')}
-          onPress={() => navigation.navigate('Vet', params)}
+          onPress={mare.isArchived ? undefined : () => navigation.navigate('Vet', params)}
         />
       </RowGroup>
     </>

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { addMare } from '@/actions/mares';
+import { selectMare } from '@/actions/settings';
 import { DateField } from '@/components/form/DateField';
 import { NAME_INPUT_PROPS, TextField } from '@/components/form/TextField';
 import { createRequiredTextSchema } from '@/components/form/textSchemas';
@@ -47,7 +48,10 @@ export function AddMareScreen(): ReactNode {
       form={form}
       getSubmission={(values) => ({
         confirmation: getYearConfirmation(values.breedingDate),
-        action: (context) => addMare(context, values),
+        action: async (context) => {
+          const mare = await addMare(context, values);
+          await selectMare(context, mare.id);
+        },
         onSuccess: openToday,
       })}
     >

@@ -12,6 +12,7 @@ import { joinDetails } from '@/i18n/text';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { SECOND_MS, type Timestamp } from '@/models/dates';
 import type { RunningTimer } from '@/models/foalingTimers';
+import { getCurrentPregnancy } from '@/models/mare';
 import type { ColorName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
@@ -34,21 +35,23 @@ function TimerRow({ timer }: { readonly timer: RunningTimer }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const isOverdue = useHasPassed(timer.dueAt);
-  const color = isOverdue ? 'emergencyText' : 'primaryText';
+  const hasRedBag =
+    timer.kind === 'stageTwo' && getCurrentPregnancy(timer.mare).foalingSession?.hasRedBag;
+  const needsVet = useHasPassed(timer.dueAt) || hasRedBag;
+  const color = needsVet ? 'emergencyText' : 'primaryText';
   const label = joinDetails(
     timer.mare.name,
     t(`foaling.timers.${timer.kind}`),
-    isOverdue && t('vet.call'),
+    needsVet && t('vet.call'),
   );
 
   return (
     <Touchable
       label={label}
       onPress={() => navigation.navigate('Foaling', { mareId: timer.mare.id })}
-      style={[styles.row, { backgroundColor: isOverdue ? colors.emergency : colors.primary }]}
+      style={[styles.row, { backgroundColor: needsVet ? colors.emergency : colors.primary }]}
     >
-      <Icon name={isOverdue ? 'alert' : 'timer-outline'} color={color} />
+      <Icon name={needsVet ? 'alert' : 'timer-outline'} color={color} />
       <AppText variant="smallLabel" color={color} style={styles.label}>
         {label}
       </AppText>

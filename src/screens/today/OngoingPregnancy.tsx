@@ -50,7 +50,7 @@ export function OngoingPregnancy({ mare, progress }: OngoingPregnancyProps): Rea
         </Notice>
       )}
       {isFoalingNear && <CalciumCard pregnancy={pregnancy} />}
-      {isFoalingNear && !mare.vetPhone && (
+      {isFoalingNear && !mare.vetPhone && !mare.isArchived && (
         <RowGroup>
           <ListRow
             icon="phone-plus-outline"
