@@ -3,6 +3,9 @@ import { expect, type Page } from '@playwright/test';
 const MAX_CAPTURE_HEIGHT = 2600;
 const TRANSITION_DURATION_MS = 350;
 
+/** These outlast the screen that caused them and would cover the next one. */
+const TRANSIENT_OVERLAY_SELECTOR = '.system-banner, [data-testid=success-toast]';
+
 /** Runs in the page. Returns how many points of content the visible scroll views hide. */
 function measureHiddenHeight() {
   const hiddenHeights = [...document.querySelectorAll('div')]
@@ -42,6 +45,9 @@ export async function captureScreen(page: Page, outputPath: string) {
   const hiddenHeight = await page.evaluate(measureHiddenHeight);
   const height = Math.min(MAX_CAPTURE_HEIGHT, viewport.height + hiddenHeight);
   await page.setViewportSize({ ...viewport, height });
-  await page.screenshot({ path: outputPath, style: '.system-banner { display: none !important }' });
+  await page.screenshot({
+    path: outputPath,
+    style: `${TRANSIENT_OVERLAY_SELECTOR} { display: none !important }`,
+  });
   await page.setViewportSize(viewport);
 }

@@ -19,7 +19,7 @@ interface ChipProps {
 export function Chip({ label, onPress, role = 'button', icon, isSelected }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const foreground = isSelected ? 'primaryText' : 'text';
-  const leadingIcon = isSelected ? 'check' : icon;
+
   return (
     <Touchable
       label={label}
@@ -33,7 +33,7 @@ export function Chip({ label, onPress, role = 'button', icon, isSelected }: Chip
           : { borderColor: colors.outline },
       ]}
     >
-      {leadingIcon && <Icon name={leadingIcon} size={16} color={foreground} />}
+      {icon && <Icon name={icon} size={16} color={foreground} />}
       <AppText variant={isSelected ? 'smallLabel' : 'body'} color={foreground} style={styles.label}>
         {label}
       </AppText>

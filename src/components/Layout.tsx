@@ -9,6 +9,8 @@ interface ColumnProps extends ViewProps {
   readonly justify?: ViewStyle['justifyContent'];
   /** Takes the remaining space of the parent. */
   readonly isFlexible?: boolean;
+  /** In a wrapping `Row`, takes the remaining width and wraps its siblings rather than go below this. */
+  readonly minWidth?: number;
 }
 
 interface RowProps extends ColumnProps {
@@ -20,11 +22,22 @@ export function Column({
   align,
   justify,
   isFlexible = false,
+  minWidth,
   style,
   ...viewProps
 }: ColumnProps): ReactNode {
   const layoutStyle = { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify };
-  return <View {...viewProps} style={[layoutStyle, isFlexible && styles.flexible, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[
+        layoutStyle,
+        isFlexible && styles.flexible,
+        minWidth !== undefined && [styles.dominant, { flexBasis: minWidth }],
+        style,
+      ]}
+    />
+  );
 }
 
 export function Row({ isWrapping = false, style, ...columnProps }: RowProps): ReactNode {
@@ -40,6 +53,8 @@ export function Row({ isWrapping = false, style, ...columnProps }: RowProps): Re
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
+  // Outweighs a flexible sibling, which then grows only on a line of its own.
+  dominant: { flexGrow: 1000, flexShrink: 1 },
   row: { flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -11,6 +11,9 @@ import { Column, Row } from './Layout';
 
 const EXIT_ICONS = { back: 'chevron-left', close: 'close', minimize: 'chevron-down' } as const;
 
+/** The header does not scroll, so large text must leave room for the content. */
+const MAX_FONT_SCALE = 1.25;
+
 export interface ScreenHeaderProps {
   readonly title: string;
   readonly subtitle?: string;
@@ -30,7 +33,7 @@ export function ScreenHeader({
   const isTabRoot = exit === 'none';
 
   return (
-    <Row gap="sm" style={[styles.header, !isTabRoot && styles.headerWithExit]}>
+    <Row isWrapping gap="sm" style={[styles.header, !isTabRoot && styles.headerWithExit]}>
       {!isTabRoot && (
         <IconButton
           icon={EXIT_ICONS[exit]}
@@ -38,12 +41,22 @@ export function ScreenHeader({
           onPress={() => navigation.goBack()}
         />
       )}
-      <Column isFlexible>
-        <AppText role="heading" variant={isTabRoot ? 'title' : 'heading'} numberOfLines={2}>
+      <Column minWidth={120}>
+        <AppText
+          role="heading"
+          variant={isTabRoot ? 'title' : 'heading'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="detail" color="textMuted" numberOfLines={2}>
+          <AppText
+            variant="detail"
+            color="textMuted"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}

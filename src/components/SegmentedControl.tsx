@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADII.card },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.card },
   segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
   thumb: {
     flexGrow: 1,

@@ -54,7 +54,10 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
       {children}
       {toast && (
         <ThemeContext value={inverseTheme}>
-          <View style={[styles.overlay, { bottom }]}>
+          <View
+            style={[styles.overlay, { bottom }]}
+            testID={toast.isError ? 'error-toast' : 'success-toast'}
+          >
             <View style={[styles.toast, { backgroundColor: inverseTheme.colors.card }]}>
               <Row gap="sm" style={styles.message}>
                 <Icon

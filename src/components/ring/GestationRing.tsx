@@ -66,5 +66,5 @@ export function GestationRing({ onPress, ...graphicProps }: GestationRingProps):
 const styles = StyleSheet.create({
   ring: { width: RING_WIDTH, height: RING_HEIGHT, alignSelf: 'center' },
   count: { position: 'absolute', top: RING_CENTER_Y - 56, left: 0, right: 0, alignItems: 'center' },
-  age: { position: 'absolute', top: RING_CENTER_Y + 80, left: 60, right: 60, fontSize: 13 },
+  age: { position: 'absolute', top: RING_CENTER_Y + 83, left: 60, right: 60, fontSize: 13 },
 });

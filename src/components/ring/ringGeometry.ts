@@ -1,7 +1,7 @@
 import { getGestationFraction } from '@/models/gestation';
 
 export const RING_WIDTH = 280;
-export const RING_HEIGHT = 212;
+export const RING_HEIGHT = 214;
 export const RING_CENTER_Y = 114;
 export const RING_RADIUS = 100;
 

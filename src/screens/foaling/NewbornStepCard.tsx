@@ -62,7 +62,7 @@ export function NewbornStepCard({
       tone={isOverdue ? 'danger' : undefined}
       style={[styles.card, isOverdue && { borderColor: colors.danger }]}
     >
-      <Row>
+      <Row isWrapping>
         <ProgressRing
           size={52}
           strokeWidth={5}
@@ -75,10 +75,8 @@ export function NewbornStepCard({
             <AppText variant="heading">{position}</AppText>
           )}
         </ProgressRing>
-        <Column accessible isFlexible>
-          <AppText variant="heading" maxFontSizeMultiplier={1.2}>
-            {title}
-          </AppText>
+        <Column accessible minWidth={90}>
+          <AppText variant="heading">{title}</AppText>
           <AppText color={isOverdue ? 'danger' : 'text'}>
             {capitalizeFirstLetter(formatStatus())}
           </AppText>
@@ -90,6 +88,7 @@ export function NewbornStepCard({
         </Column>
         <Button
           size="tall"
+          isFlexible
           variant={isDone ? 'text' : 'primary'}
           label={buttonLabel}
           accessibilityLabel={`${buttonLabel}: ${title}`}

@@ -42,7 +42,7 @@ export function ProductOption({ product, isSelected, onPress }: ProductOptionPro
         name={isSelected ? 'check-circle' : AVAILABILITY_ICONS[availability]}
         color={isSelected || availability === 'owned' ? 'primary' : 'outline'}
       />
-      <Column isFlexible>
+      <Column minWidth={124}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="detail" color="textMuted">
           {detail}
@@ -80,6 +80,7 @@ export function ProductOption({ product, isSelected, onPress }: ProductOptionPro
 const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.md,
     borderRadius: RADII.card,
