@@ -61,6 +61,20 @@ function createPreview(page: Page, language: Language, projectName: string) {
       await page.locator('#root').getByRole('button').first().waitFor();
     },
 
+    async restartAt(localTime: string) {
+      await page.clock.setFixedTime(toTimestamp(localTime));
+      await page.reload();
+    },
+
+    /** Returns the titles of the pending notifications in alphabetical order. */
+    listNotificationTitles: () =>
+      page.evaluate(() =>
+        window.foalwardDev
+          .getPendingNotifications()
+          .map(({ title }) => title)
+          .sort(),
+      ),
+
     openTab: (tab: 'Today' | 'Timeline' | 'Log' | 'Guides' | 'Mare') =>
       press(`common.tabs.${tab}`, 'tab'),
 
