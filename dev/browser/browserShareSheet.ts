@@ -5,8 +5,11 @@ import { createElement } from './domElements';
 
 export const browserShareSheet: ShareSheet = {
   async shareFile(uri) {
-    const [href, encodedFileName = ''] = uri.split('#');
-    createElement('a', { href, download: decodeURIComponent(encodedFileName) }).click();
+    const [href = '', encodedFileName = ''] = uri.split('#');
+    const fileName = decodeURIComponent(encodedFileName);
+    // browserDocumentRenderer produces printable HTML instead of a PDF.
+    const download = fileName.replace(/\.pdf$/, '.html');
+    createElement('a', { href, download }).click();
   },
 
   async shareText(text) {

@@ -1,11 +1,20 @@
-import { ImageManipulator, type ImageResult, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  type ImageResult,
+  SaveFormat,
+  type SaveOptions,
+} from 'expo-image-manipulator';
 
 const MASTER_LONG_EDGE_PX = 1600;
 const THUMBNAIL_LONG_EDGE_PX = 400;
 const JPEG_QUALITY = 0.7;
 
 /** Re-encodes `uri` as a JPEG within `maxLongEdgePx`. The output has no EXIF or location tags. */
-export async function encodeJpeg(uri: string, maxLongEdgePx: number): Promise<ImageResult> {
+export async function encodeJpeg(
+  uri: string,
+  maxLongEdgePx: number,
+  options?: Pick<SaveOptions, 'base64'>,
+): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
   // The decoded size is used because a picker's reported size can ignore EXIF rotation.
   let image = await context.renderAsync();
@@ -17,7 +26,7 @@ export async function encodeJpeg(uri: string, maxLongEdgePx: number): Promise<Im
       image.release();
       image = resizedImage;
     }
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return await image.saveAsync({ ...options, format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   } finally {
     image.release();
     context.release();

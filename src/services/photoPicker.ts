@@ -9,4 +9,6 @@ export type PhotoPickResult =
 
 export interface PhotoPicker {
   readonly pickPhoto: (source: PhotoSource) => Promise<PhotoPickResult>;
+  /** Resolves, once, with the photo of a pick during which Android destroyed the activity. */
+  readonly getPendingPhoto: () => Promise<PickedImage | undefined>;
 }

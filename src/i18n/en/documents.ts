@@ -1,1 +1,56 @@
-export const documents = {};
+export const documents = {
+  titles: {
+    dayCount: 'Day count card',
+    announcement: 'Birth announcement',
+    certificate: 'Birth certificate',
+    pregnancyRecord: 'Pregnancy record',
+    album: 'Keepsake album',
+  },
+  lastBreeding: 'Last breeding',
+  average: 'Average foaling day',
+  earliestStart: 'Window from the first breeding',
+  status: {
+    window: 'Foaling window: %{range}',
+    noReading: 'No milk reading yet.',
+    vet: 'Vet: %{vet}',
+    asOf: 'As of %{time}',
+  },
+  card: {
+    inFoalTo: 'In foal to %{sire}',
+    welcome: 'Welcome to the world',
+    unnamed: {
+      colt: 'Our colt',
+      filly: 'Our filly',
+    },
+    headlines: {
+      colt: 'It’s a colt!',
+      filly: 'It’s a filly!',
+    },
+  },
+  certificate: {
+    introduction: 'In celebration of the birth of',
+    date: 'Date of birth',
+    breeder: 'Breeder’s signature',
+    keepsake: 'A keepsake, not a studbook document',
+  },
+  record: {
+    issued: 'Issued %{date}',
+    mare: 'Mare',
+    status: 'Status',
+    events: 'Check-ups and vaccinations',
+    event: 'Event',
+    planned: 'Planned',
+    signs: 'Signs',
+    complication: 'Complication',
+    foal: 'Foal: %{name}',
+    chartLegend: 'Readings in ppm. The shaded band is %{threshold} ppm or more.',
+    logLegend: 'Shaded rows have a fever, or calcium of %{threshold} ppm or more.',
+    empty: 'Nothing recorded.',
+    footer: 'Made with Foalward from the owner’s own entries.',
+  },
+  album: {
+    sire: 'Sire: %{sire}',
+    volume: 'Part %{number}',
+    firstHours: 'The first hours',
+  },
+};

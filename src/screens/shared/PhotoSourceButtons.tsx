@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { usePhotoPicker, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
 import { useTranslation } from '@/i18n/TranslationContext';
 import type { PickedImage } from '@/models/photos';
 import type { PhotoSource } from '@/services/photoPicker';
@@ -13,13 +13,19 @@ const SOURCES = [
 
 interface PhotoSourceButtonsProps {
   readonly onPick: (image: PickedImage) => void;
+  /** Draws full-size buttons, with Camera as the primary one. */
+  readonly isMainAction?: boolean;
 }
 
 /** The Camera and Library buttons; render them inside a wrapping `Row`. */
-export function PhotoSourceButtons({ onPick }: PhotoSourceButtonsProps): ReactNode {
+export function PhotoSourceButtons({
+  onPick,
+  isMainAction = false,
+}: PhotoSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
   const pickPhoto = usePhotoPicker();
   const [activeSource, setActiveSource] = useState<PhotoSource>();
+  useRecoveredPhoto(onPick);
 
   async function pickFromSource(source: PhotoSource): Promise<void> {
     setActiveSource(source);
@@ -31,8 +37,8 @@ export function PhotoSourceButtons({ onPick }: PhotoSourceButtonsProps): ReactNo
   return SOURCES.map(({ source, icon }) => (
     <Button
       key={source}
-      variant="soft"
-      size="small"
+      variant={isMainAction && source === 'camera' ? 'primary' : 'soft'}
+      size={isMainAction ? 'regular' : 'small'}
       isFlexible
       icon={icon}
       label={t(`common.photo.${source}`)}
