@@ -27,15 +27,14 @@ export async function pickPhoto(
   }
 }
 
-/** Stores the photo of an interrupted pick. Resolves with the origin of any unclaimed photo. */
+/** Stores the photo of an interrupted pick, if there is one, and resolves with its origin. */
 export async function recoverPendingPhoto(context: AppContext): Promise<PickerOrigin | undefined> {
   const origin = await readPickerOrigin(context);
-  if (origin) {
-    const image = await context.services.photoPicker.getPendingPhoto();
-    if (image) await writeRecoveredPhoto(context, { origin, image });
-    await deletePickerOrigin(context);
-  }
-  return (await readRecoveredPhoto(context))?.origin;
+  if (!origin) return undefined;
+  const image = await context.services.photoPicker.getPendingPhoto();
+  if (image) await writeRecoveredPhoto(context, { origin, image });
+  await deletePickerOrigin(context);
+  return image ? origin : undefined;
 }
 
 /** Resolves, once, with the recovered photo that was picked from `origin`. Never rejects. */

@@ -2,7 +2,7 @@ import { joinDetails } from '@/i18n/text';
 import type { Translator } from '@/i18n/translator';
 import type { Mare } from '@/models/mare';
 import type { StoredImage } from '@/models/photos';
-import { getLastBreedingDate, type Pregnancy } from '@/models/pregnancy';
+import { getLastBreedingDate, getPregnancyDay, type Pregnancy } from '@/models/pregnancy';
 import { type LabelledValue, listFoalDetails, listFoalingTimes } from '@/selectors/foalingText';
 import { listLiveFoals } from '@/selectors/keepsakes';
 import { getPhotoCaption, listPhotos } from '@/selectors/photos';
@@ -17,7 +17,8 @@ export const MAX_PHOTOS_PER_VOLUME = 60;
 export interface AlbumPhoto {
   readonly image: StoredImage;
   readonly title: string;
-  readonly detail: string;
+  readonly details: readonly string[];
+  readonly gestationDay: number | undefined;
   readonly note: string | undefined;
 }
 
@@ -91,6 +92,7 @@ export function buildAlbumContent(
     photos: photos.map((photo) => ({
       ...getPhotoCaption(translator, pregnancy, photo),
       image: photo.image,
+      gestationDay: getPregnancyDay(pregnancy, photo.takenDate),
       note: photo.note,
     })),
     foals: volumeNumber === volumeCount ? listAlbumFoals(translator, mare, pregnancy) : [],

@@ -1,9 +1,11 @@
 import { joinDetails } from '@/i18n/text';
 import type { Translate, Translator } from '@/i18n/translator';
+import { getGestationFraction } from '@/models/gestation';
 import type { StoredImage } from '@/models/photos';
 import { LIGHT_COLORS as colors } from '@/theme/colors';
 
 import type { AlbumContent, AlbumFoal, AlbumPhoto } from './albumContent';
+import { buildEmblemSvg } from './drawings';
 import { fitFontSize } from './fontFitting';
 import { buildMarkup, type Markup } from './markup';
 import { buildFactList, buildHtmlPage } from './page';
@@ -26,17 +28,22 @@ const STYLES = buildMarkup`
     border: 6px solid ${colors.background}; border-radius: 50%; object-fit: cover; }
   .portrait + .cover-text { min-height: 240px; }
   .page { break-before: page; }
-  figure { padding: 8px 0 16px; }
+  figure { margin-bottom: 14px; padding: 18px 18px 14px; border-radius: 24px;
+    background: ${colors.background}; }
   figure h2 { color: ${colors.primary}; font-size: 22px; }
-  .photo { display: block; margin: 0 auto 10px; max-width: 100%; max-height: 360px; padding: 8px;
-    background: ${colors.background}; border: 1px solid ${colors.border}; border-radius: 6px; }
+  .photo { display: block; margin: 0 auto 6px; max-width: 100%; max-height: 335px; padding: 7px;
+    background: ${colors.card}; border: 1px solid ${colors.border}; border-radius: 6px; }
   .missing { width: 470px; padding: 110px 40px; }
   .note { font-size: 13.5px; font-style: italic; white-space: pre-line; margin-top: 3px; }
+  .progress { width: 150px; margin: 3px auto 5px; border-radius: 3px; background: ${colors.track}; }
+  .progress div { height: 5px; min-width: 5px; border-radius: 3px; background: ${colors.primary}; }
+  .upright .progress { margin-left: 0; }
   .upright { display: flex; align-items: center; justify-content: center; text-align: left; }
-  .upright .photo { max-width: 60%; max-height: 430px; margin: 0 28px 0 0; }
+  .upright .photo { max-width: 60%; max-height: 425px; margin: 0 28px 0 0; }
   .upright figcaption { width: 32%; }
   .foal h1 { margin: 6px 0 18px; }
   .foal .photo { max-height: 420px; }
+  .foal svg { width: 300px; height: 300px; margin: 0 auto 24px; }
   .foal h2 { color: ${colors.primary}; margin-top: 20px; }
   .foal .facts { justify-content: center; margin-top: 12px; padding: 12px; border-radius: 14px;
     background: ${colors.background}; }
@@ -66,14 +73,24 @@ function buildCover(t: Translate, content: AlbumContent, encodedImages: EncodedI
   </section>`;
 }
 
-function buildFigure(t: Translate, photo: AlbumPhoto, encodedImages: EncodedImages): Markup {
-  const { image, title, detail, note } = photo;
+function buildPhoto(t: Translate, image: StoredImage, encodedImages: EncodedImages): Markup {
   const placeholder = buildMarkup`<p class="photo missing muted">${t('photos.missing.title')}</p>`;
+  return buildImage(encodedImages, image, 'photo') ?? placeholder;
+}
+
+function buildProgressBar(gestationDay: number): Markup {
+  const percent = Math.round(100 * getGestationFraction(gestationDay));
+  return buildMarkup`<div class="progress"><div style="width:${percent}%"></div></div>`;
+}
+
+function buildFigure(t: Translate, photo: AlbumPhoto, encodedImages: EncodedImages): Markup {
+  const { image, title, details, gestationDay, note } = photo;
   return buildMarkup`<figure class="unbroken"><div class="${image.height > image.width && 'upright'}">
-    ${buildImage(encodedImages, image, 'photo') ?? placeholder}
+    ${buildPhoto(t, image, encodedImages)}
     <figcaption>
       <h2>${title}</h2>
-      <p class="muted">${detail}</p>
+      ${gestationDay !== undefined && buildProgressBar(gestationDay)}
+      <p class="muted">${joinDetails(...details)}</p>
       ${note && buildMarkup`<p class="note">${note}</p>`}
     </figcaption>
   </div></figure>`;
@@ -87,7 +104,7 @@ function buildFoalPage(t: Translate, foal: AlbumFoal, encodedImages: EncodedImag
   return buildMarkup`<section class="page foal">
     <p class="overline">${t('documents.card.welcome')}</p>
     <h1 style="font-size:${fitFontSize(foal.name, 44, 22)}px">${foal.name}</h1>
-    ${buildImage(encodedImages, foal.image, 'photo')}
+    ${foal.image ? buildPhoto(t, foal.image, encodedImages) : buildEmblemSvg('foal')}
     ${buildFactList(foal.facts)}${firstHours}
   </section>`;
 }

@@ -16,14 +16,21 @@ export const COVER_SCENE_SIZE = { width: 600, height: 500 };
 /** With more readings the markers would overlap and hide the line. */
 const MAX_MARKED_READING_COUNT = 60;
 
+/** The circle that encloses each silhouette. */
+const EMBLEMS = {
+  mare: { paths: MARE_PATHS, x: 190, y: 160, radius: 240 },
+  foal: { paths: FOAL_PATHS, x: 120, y: 198, radius: 165 },
+};
+
 function buildPaths(paths: readonly string[]): Markup[] {
   return paths.map((pathData) => buildMarkup`<path d="${pathData}"/>`);
 }
 
-export function buildEmblemSvg(): Markup {
-  return buildMarkup`<svg viewBox="-50 -80 480 480">
-    <circle cx="190" cy="160" r="240" fill="${colors.windowSoft}"/>
-    <g fill="${colors.text}">${buildPaths(MARE_PATHS)}</g>
+export function buildEmblemSvg(figure: keyof typeof EMBLEMS): Markup {
+  const { paths, x, y, radius } = EMBLEMS[figure];
+  return buildMarkup`<svg viewBox="${x - radius} ${y - radius} ${2 * radius} ${2 * radius}">
+    <circle cx="${x}" cy="${y}" r="${radius}" fill="${colors.windowSoft}"/>
+    <g fill="${colors.text}">${buildPaths(paths)}</g>
   </svg>`;
 }
 

@@ -8,9 +8,9 @@ import { buildMarkup, type Markup } from './markup';
 const BASE_STYLES = buildMarkup`
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-  body { color: ${colors.text}; overflow-wrap: break-word;
+  body { color: ${colors.text}; overflow-wrap: break-word; padding: 0 1px;
     font: 12.5px/1.45 -apple-system, Roboto, Arial, sans-serif; }
-  h1, h2 { font-family: ui-serif, 'Noto Serif', Georgia, serif; font-weight: 600; line-height: 1.2; }
+  h1, h2 { font-family: ui-serif, 'Noto Serif', Georgia, serif; font-weight: 600; line-height: 1.35; }
   h2 { font-size: 19px; }
   svg { display: block; }
   .overline { color: ${colors.windowText}; font-size: 11px; font-weight: 600; letter-spacing: 0.14em;

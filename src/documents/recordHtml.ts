@@ -12,6 +12,8 @@ import type { RecordRow, RecordTable } from './recordTables';
 const MAX_UNBROKEN_ROW_COUNT = 6;
 
 const STYLES = buildMarkup`
+  @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 10px sans-serif;
+    color: ${colors.textMuted}; } }
   header { display: flex; align-items: center; margin-bottom: 16px; }
   header div { flex: 1; min-width: 0; }
   header svg { width: 88px; height: 88px; margin-left: 16px; }
@@ -67,7 +69,7 @@ export function buildRecordHtml(translator: Translator, input: RecordInput): str
         <h1>${input.mare.name}</h1>
         <p class="muted">${t('documents.record.issued', { date: formatDate(input.today) })}</p>
       </div>
-      ${buildEmblemSvg()}
+      ${buildEmblemSvg('mare')}
     </header>
     <div class="summary">${buildFactList(summary)}</div>
     ${sections.map(buildSection)}

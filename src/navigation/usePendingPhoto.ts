@@ -11,7 +11,7 @@ import type { StackRoutes } from './routes';
 
 /**
  * Reopens the screen whose pick was interrupted, which then claims the photo. While a foaling timer
- * runs nothing opens: the photo waits for the user to open that screen, or for a later launch.
+ * runs nothing opens: the photo is kept until the user opens that screen.
  */
 export function usePendingPhoto(
   navigation: NavigationContainerRef<StackRoutes>,

@@ -1,4 +1,4 @@
-import { capitalizeFirstLetter, joinDetails } from '@/i18n/text';
+import { capitalizeFirstLetter } from '@/i18n/text';
 import type { Translator } from '@/i18n/translator';
 import { compareDates } from '@/models/dates';
 import type { Photo } from '@/models/photos';
@@ -9,7 +9,7 @@ export type PhotoFilter = Photo['kind'] | 'all';
 interface PhotoCaption {
   /** `Day 101`, or the date of a photo from outside the pregnancy. */
   readonly title: string;
-  readonly detail: string;
+  readonly details: readonly string[];
 }
 
 /** Lists the photos oldest first. Photos of one date keep the order in which they were added. */
@@ -27,9 +27,9 @@ export function getPhotoCaption(
   const day = getPregnancyDay(pregnancy, takenDate);
   const dateText = formatDate(takenDate);
   const kindText = t(`photos.kinds.${kind}`);
-  if (day === undefined) return { title: dateText, detail: kindText };
+  if (day === undefined) return { title: dateText, details: [kindText] };
   return {
     title: capitalizeFirstLetter(t('gestation.dayNumber', { day })),
-    detail: joinDetails(dateText, kindText),
+    details: [dateText, kindText],
   };
 }

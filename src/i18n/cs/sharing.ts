@@ -21,7 +21,7 @@ export const sharing: CzechCatalogue<typeof source> = {
     detail: 'Den březosti, období porodu a poslední test mléka',
   },
   pdf: {
-    previewHint: 'Zkrácený náhled. PDF má formát A4 a všechny strany ukáže tlačítko Tisk.',
+    previewHint: 'Zkrácený náhled. Všechny strany A4 ukáže tlačítko Tisk.',
     moreRows: {
       one: 'V PDF je ještě %{count} řádek',
       few: 'V PDF jsou ještě %{count} řádky',

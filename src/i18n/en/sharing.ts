@@ -1,6 +1,6 @@
 export const sharing = {
   pictures: 'Pictures to post',
-  documents: 'PDFs to print or send',
+  documents: 'Documents to print or send',
   details: {
     dayCount: 'Her ring and foaling window',
     pregnancyRecord: 'For a vet, a studbook or a buyer',
@@ -18,7 +18,7 @@ export const sharing = {
     detail: 'Day count, window and latest milk reading',
   },
   pdf: {
-    previewHint: 'A short preview. The PDF is A4, and Print shows all its pages.',
+    previewHint: 'A short preview. Print shows every A4 page.',
     moreRows: {
       one: '%{count} more row in the PDF',
       other: '%{count} more rows in the PDF',

@@ -11,6 +11,7 @@ import { ScreenFooter } from '@/components/ScreenFooter';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useIsEditable } from '@/hooks/useAppState';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { joinDetails } from '@/i18n/text';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { findById } from '@/models/collections';
 import { getPregnancy } from '@/models/mare';
@@ -33,9 +34,12 @@ function PhotoViewer({ mare, params }: MareScreenProps<'PhotoViewer'>): ReactNod
   const [photoId, setPhotoId] = useState(params.photoId);
 
   const pregnancy = getPregnancy(mare, params.pregnancyId);
-  const storedPhotos = listPhotos(pregnancy, params.filter).toReversed();
+  // The filter applies once, so a photo stays in the viewer when an edit changes its kind.
+  const [initialPhotos] = useState(() => listPhotos(pregnancy, params.filter).toReversed());
+  const storedPhotos = listPhotos(pregnancy)
+    .filter(({ id }) => findById(initialPhotos, id))
+    .toReversed();
   // The initial list keeps a deleted photo on the screen while it closes.
-  const [initialPhotos] = useState(storedPhotos);
   const photos = findById(storedPhotos, photoId) ? storedPhotos : initialPhotos;
   const photo = findById(photos, photoId);
   if (!photo) return <MissingRecordScreen />;
@@ -44,7 +48,7 @@ function PhotoViewer({ mare, params }: MareScreenProps<'PhotoViewer'>): ReactNod
   const deletion = createDeletion(t, t('photos.delete'), (context) =>
     deletePhoto(context, reference),
   );
-  const { title, detail } = getPhotoCaption(translator, pregnancy, photo);
+  const { title, details } = getPhotoCaption(translator, pregnancy, photo);
   const editButtons = isEditable && (
     <>
       <IconButton
@@ -64,7 +68,12 @@ function PhotoViewer({ mare, params }: MareScreenProps<'PhotoViewer'>): ReactNod
 
   return (
     <ThemeContext value={DARK_THEME}>
-      <ScreenFrame exit="close" title={title} subtitle={detail} headerAccessory={editButtons}>
+      <ScreenFrame
+        exit="close"
+        title={title}
+        subtitle={joinDetails(...details)}
+        headerAccessory={editButtons}
+      >
         <PhotoPager
           // A new width or order invalidates the scroll offset.
           key={[width, ...photos.map(({ id }) => id)].join()}

@@ -1,9 +1,10 @@
 import { type ReactNode, useRef, useState } from 'react';
-import type { View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 
 import { shareCardImage } from '@/actions/sharing';
 import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
+import { Column } from '@/components/Layout';
 import { MeasuredWidth } from '@/components/MeasuredWidth';
 import { Screen } from '@/components/Screen';
 import { useIsPremium } from '@/hooks/useAppState';
@@ -53,23 +54,29 @@ function CardPreview({ mare, params }: MareScreenProps<'CardPreview'>): ReactNod
   );
   return (
     <Screen {...headerProps} footer={shareButton}>
-      <MeasuredWidth>
-        {(width) => (
-          <ShareCardView
-            mare={mare}
-            pregnancy={pregnancy}
-            card={card}
-            width={width}
-            captureRef={captureRef}
-            onPhotoSettled={() => setIsPhotoSettled(true)}
-          />
+      <Column gap="md" justify="center" style={styles.content}>
+        <MeasuredWidth>
+          {(width) => (
+            <ShareCardView
+              mare={mare}
+              pregnancy={pregnancy}
+              card={card}
+              width={width}
+              captureRef={captureRef}
+              onPhotoSettled={() => setIsPhotoSettled(true)}
+            />
+          )}
+        </MeasuredWidth>
+        {'foal' in card && !hasPhoto && !mare.isArchived && (
+          <Footnote icon="camera-outline" text={t('sharing.photoHint')} />
         )}
-      </MeasuredWidth>
-      {'foal' in card && !hasPhoto && !mare.isArchived && (
-        <Footnote icon="camera-outline" text={t('sharing.photoHint')} />
-      )}
+      </Column>
     </Screen>
   );
 }
 
 export const CardPreviewScreen = withMare(CardPreview);
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -118,7 +118,7 @@ export function RecordPage({
               </CanvasText>
             </CanvasView>
             <CanvasView style={styles.emblem}>
-              <SvgXml xml={buildEmblemSvg().source} width="100%" height="100%" />
+              <SvgXml xml={buildEmblemSvg('mare').source} width="100%" height="100%" />
             </CanvasView>
           </CanvasView>
           <CanvasView style={styles.summary}>

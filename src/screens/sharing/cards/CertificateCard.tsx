@@ -57,7 +57,11 @@ export function CertificateCard({
 }: CardProps & { readonly foal: Foal }): ReactNode {
   const { t, formatDate, formatTime } = useTranslation();
   const name = foal.name ?? t(`documents.card.unnamed.${foal.sex}`);
-  const description = joinDetails(t(`foals.sexes.${foal.sex}`), foal.colour, foal.markings);
+  const description = joinDetails(
+    foal.name && t(`foals.sexes.${foal.sex}`),
+    foal.colour,
+    foal.markings,
+  );
   const gestationLength = getGestationLength(pregnancy);
   const birthFacts = omitEmptyFacts([
     { label: t('documents.certificate.date'), value: formatDate(toIsoDate(foal.bornAt)) },

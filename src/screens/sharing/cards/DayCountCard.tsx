@@ -7,6 +7,7 @@ import { RING_CENTER_Y, RING_HEIGHT, RING_WIDTH } from '@/components/ring/ringGe
 import { RingGraphic } from '@/components/ring/RingGraphic';
 import { fitFontSize } from '@/documents/fontFitting';
 import { formatGestationAge } from '@/i18n/gestationText';
+import { joinDetails } from '@/i18n/text';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { AVERAGE_FOALING_DAY, getGestationDate } from '@/models/gestation';
 import type { GestationProgress } from '@/selectors/gestationProgress';
@@ -27,7 +28,10 @@ export function DayCountCard({
   const palette = getLandscapePalette(mare.wallpaperId, false);
   const headingColor = palette.isDark ? 'background' : 'text';
   const { sire } = pregnancy;
-  const subtitle = sire ? t('documents.card.inFoalTo', { sire }) : t('pregnancy.outcomes.ongoing');
+  const caption = joinDetails(
+    formatDate(getGestationDate(breedingDate, gestationDay)),
+    sire && t('documents.card.inFoalTo', { sire }),
+  );
 
   return (
     <>
@@ -41,9 +45,6 @@ export function DayCountCard({
             align="left"
           >
             {mare.name}
-          </CanvasText>
-          <CanvasText size={fitFontSize(subtitle, 12, 40)} color={headingColor} align="left">
-            {subtitle}
           </CanvasText>
         </CanvasView>
         {photo ? (
@@ -85,8 +86,13 @@ export function DayCountCard({
           </CanvasText>
         </CanvasView>
         <CanvasView style={styles.footer}>
-          <CanvasText size={10} color="textMuted">
-            {formatDate(getGestationDate(breedingDate, gestationDay))}
+          <CanvasText
+            size={fitFontSize(caption, 11, 55)}
+            color="textMuted"
+            align="left"
+            style={styles.caption}
+          >
+            {caption}
           </CanvasText>
           <Wordmark />
         </CanvasView>
@@ -96,12 +102,12 @@ export function DayCountCard({
 }
 
 const styles = StyleSheet.create({
-  scene: { height: 148 },
-  heading: { width: 196, marginTop: 12, marginLeft: 22 },
+  scene: { height: 158 },
+  heading: { width: 192, marginTop: 11, marginLeft: 22 },
   portrait: {
     position: 'absolute',
     top: 12,
-    right: 22,
+    right: 39,
     width: 102,
     height: 102,
     borderRadius: 51,
@@ -112,7 +118,7 @@ const styles = StyleSheet.create({
   body: {
     flex: 1,
     justifyContent: 'space-between',
-    marginTop: -24,
+    marginTop: -34,
     paddingHorizontal: 22,
     paddingVertical: 10,
     borderTopLeftRadius: 24,
@@ -126,7 +132,8 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: 12,
     paddingHorizontal: 4,
   },
+  caption: { flex: 1 },
 });
