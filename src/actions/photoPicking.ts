@@ -43,7 +43,8 @@ export async function claimRecoveredPhoto(
   origin: PickerOrigin,
 ): Promise<PickedImage | undefined> {
   const recoveredPhoto = await readRecoveredPhoto(context).catch(() => undefined);
-  if (!recoveredPhoto || !isSameOrigin(recoveredPhoto.origin, origin)) return undefined;
+  const { mares } = context.store.getState();
+  if (!recoveredPhoto || !isSameOrigin(mares, recoveredPhoto.origin, origin)) return undefined;
   await Promise.allSettled([deleteRecoveredPhoto(context)]);
   return recoveredPhoto.image;
 }

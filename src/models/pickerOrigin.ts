@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
+import { findById } from './collections';
 import { idSchema } from './fields';
+import { getPregnancy, type Mare } from './mare';
 
 /** The route of a screen that opens the photo picker, reduced to the params that identify it. */
 export const pickerOriginSchema = v.object({
@@ -21,7 +23,17 @@ export function parsePickerOrigin(route: object): PickerOrigin {
   return v.parse(pickerOriginSchema, route);
 }
 
-/** Parsing puts the keys in the schema's order, so equal origins serialise equally. */
-export function isSameOrigin(first: PickerOrigin, second: PickerOrigin): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+function getOriginKey(mares: readonly Mare[], { name, params }: PickerOrigin): string {
+  const mare = findById(mares, params?.mareId);
+  const pregnancyId = mare && getPregnancy(mare, params?.pregnancyId).id;
+  return [name, pregnancyId, params?.foalId, params?.photoId].join();
+}
+
+/** An origin without `pregnancyId` equals one with the id of the mare's current pregnancy. */
+export function isSameOrigin(
+  mares: readonly Mare[],
+  first: PickerOrigin,
+  second: PickerOrigin,
+): boolean {
+  return getOriginKey(mares, first) === getOriginKey(mares, second);
 }
