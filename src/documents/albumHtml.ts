@@ -31,7 +31,7 @@ const STYLES = buildMarkup`
   figure { margin-bottom: 14px; padding: 18px 18px 14px; border-radius: 24px;
     background: ${colors.background}; }
   figure h2 { color: ${colors.primary}; font-size: 22px; }
-  .photo { display: block; margin: 0 auto 6px; max-width: 100%; max-height: 335px; padding: 7px;
+  .photo { display: block; margin: 0 auto 6px; max-width: 100%; max-height: 325px; padding: 7px;
     background: ${colors.card}; border: 1px solid ${colors.border}; border-radius: 6px; }
   .missing { width: 470px; padding: 110px 40px; }
   .note { font-size: 13.5px; font-style: italic; white-space: pre-line; margin-top: 3px; }
@@ -39,7 +39,7 @@ const STYLES = buildMarkup`
   .progress div { height: 5px; min-width: 5px; border-radius: 3px; background: ${colors.primary}; }
   .upright .progress { margin-left: 0; }
   .upright { display: flex; align-items: center; justify-content: center; text-align: left; }
-  .upright .photo { max-width: 60%; max-height: 425px; margin: 0 28px 0 0; }
+  .upright .photo { max-width: 60%; max-height: 420px; margin: 0 28px 0 0; }
   .upright figcaption { width: 32%; }
   .foal h1 { margin: 6px 0 18px; }
   .foal .photo { max-height: 420px; }

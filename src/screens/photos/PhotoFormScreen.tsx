@@ -16,7 +16,7 @@ import { useToday } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { findById } from '@/models/collections';
 import { isoDateSchema, MAX_NOTE_LENGTH } from '@/models/fields';
-import { getPregnancy } from '@/models/mare';
+import { getCurrentPregnancy, getPregnancy } from '@/models/mare';
 import { PHOTO_KINDS } from '@/models/photos';
 import { getPregnancyDay } from '@/models/pregnancy';
 import { RADII } from '@/theme/metrics';
@@ -37,6 +37,8 @@ function PhotoForm({ mare, params }: MareScreenProps<'PhotoForm'>): ReactNode {
   const pregnancy = getPregnancy(mare, params.pregnancyId);
   const photo = findById(pregnancy.photos, params.photoId);
   const [photoId] = useState(() => photo?.id ?? createId());
+  const isCurrent = pregnancy === getCurrentPregnancy(mare);
+  const defaultDate = isCurrent ? today : (pregnancy.endDate ?? today);
   const reference = { mareId: mare.id, pregnancyId: pregnancy.id, photoId };
 
   const form = useSchemaForm(
@@ -49,7 +51,7 @@ function PhotoForm({ mare, params }: MareScreenProps<'PhotoForm'>): ReactNode {
     {
       image: photo?.image ?? null,
       kind: photo?.kind ?? params.kind ?? 'belly',
-      takenDate: photo?.takenDate ?? pregnancy.endDate ?? today,
+      takenDate: photo?.takenDate ?? defaultDate,
       note: photo?.note ?? '',
     },
   );

@@ -64,5 +64,5 @@ export function PhotoImage({ image, size, label }: PhotoImageProps): ReactNode {
 
 const styles = StyleSheet.create({
   full: { padding: SPACING.xl },
-  thumbnail: { padding: SPACING.xs },
+  thumbnail: { padding: SPACING.sm },
 });

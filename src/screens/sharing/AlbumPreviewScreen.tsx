@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createAlbumPdf } from '@/actions/sharing';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
 import { ChipGroup } from '@/components/form/ChipGroup';
-import { Row } from '@/components/Layout';
 import { MeasuredWidth } from '@/components/MeasuredWidth';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -80,11 +79,11 @@ function AlbumPreview({ mare, params }: MareScreenProps<'AlbumPreview'>): ReactN
       )}
       <Footnote text={t('sharing.pdf.previewHint')} />
       <MeasuredWidth>{(width) => <AlbumCover content={content} width={width} />}</MeasuredWidth>
-      <Row isWrapping align="stretch" justify="space-between" style={styles.grid}>
+      <View style={styles.grid}>
         {content.photos.slice(0, MAX_PREVIEW_PHOTO_COUNT).map((photo) => (
           <PhotoTile key={photo.image.fileName} {...photo} />
         ))}
-      </Row>
+      </View>
       {omittedCount > 0 && (
         <AppText variant="smallLabel" color="textMuted" isCentered>
           {t('sharing.pdf.morePhotos', { count: omittedCount })}
@@ -97,5 +96,10 @@ function AlbumPreview({ mare, params }: MareScreenProps<'AlbumPreview'>): ReactN
 export const AlbumPreviewScreen = withMare(AlbumPreview);
 
 const styles = StyleSheet.create({
-  grid: { columnGap: 0, rowGap: SPACING.md },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.md,
+  },
 });

@@ -159,7 +159,7 @@ const styles = StyleSheet.create({
     backgroundColor: LIGHT_COLORS.card,
   },
   row: { flexDirection: 'row' },
-  heading: { flex: 1 },
+  heading: { flex: 1, gap: 3 },
   emblem: { width: 64, height: 64 },
   summary: {
     padding: 12,

@@ -41,7 +41,10 @@ function ShareOptions({ mare, params }: MareScreenProps<'Share'>): ReactNode {
   return (
     <Screen
       title={t('mare.rows.share')}
-      subtitle={joinDetails(mare.name, formatPregnancyTitle(translator, pregnancy))}
+      subtitle={joinDetails(
+        mare.name,
+        mare.pregnancies.length > 1 && formatPregnancyTitle(translator, pregnancy),
+      )}
     >
       {(cards.length > 0 || needsBirthRecord) && (
         <RowGroup title={t('sharing.pictures')}>

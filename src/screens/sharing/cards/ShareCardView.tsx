@@ -48,6 +48,7 @@ export function ShareCardView({
   const photo = uri ? (
     <Image
       source={{ uri }}
+      cachePolicy="memory"
       onDisplay={onPhotoSettled}
       onError={onPhotoSettled}
       style={StyleSheet.absoluteFill}
