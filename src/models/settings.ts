@@ -38,5 +38,7 @@ export function createDefaultSettings(language: Language): Settings {
     temperatureUnit: 'celsius',
     preferredEditableMareIds: [],
     hasRequestedReview: false,
+    shortlistedNames: [],
+    reportedNames: [],
   };
 }

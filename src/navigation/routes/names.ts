@@ -1,5 +1,11 @@
+import type { NameRequest } from '@/models/foalNames';
+
 import type { PregnancyParams } from './params';
 
+/** With `foalId`, a chosen name goes to that foal. Otherwise the user picks the foal. */
+type NameParams = PregnancyParams & { foalId?: string };
+
 export type NameRoutes = {
-  Names: PregnancyParams & { foalId?: string };
+  Names: NameParams;
+  NameSuggestions: NameParams & { request: NameRequest };
 };
