@@ -11,6 +11,11 @@ export function exitWithError(error: unknown): never {
 export async function startServer(config: ServerConfig, generator: NameGenerator): Promise<void> {
   const app = await buildApp(config, generator);
 
+  // A keep-alive connection that is busy at shutdown would otherwise stay open for 72 s.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) void reply.header('Connection', 'close');
+  });
+
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => {
       app.log.info({ signal }, 'shutting down');

@@ -6,7 +6,12 @@ import { Landscape } from '@/components/art/Landscape';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { useTranslation } from '@/i18n/TranslationContext';
-import { addPrefix, getNameLength, MAX_FOAL_NAME_LENGTHS } from '@/models/foalNames';
+import {
+  addPrefix,
+  getMaxPrefixLength,
+  getNameLength,
+  MAX_FOAL_NAME_LENGTHS,
+} from '@/models/foalNames';
 import type { Mare } from '@/models/mare';
 import { getLandscapePalette } from '@/theme/landscapes';
 import { RADII, SPACING } from '@/theme/metrics';
@@ -24,6 +29,8 @@ export function NamePreview({ mare, prefix, initialLetter }: NamePreviewProps): 
   const { colors, isDark } = useTheme();
   const maxLength = MAX_FOAL_NAME_LENGTHS[mare.breedType];
   const usedLength = getNameLength(addPrefix(initialLetter, prefix));
+  const isPrefixTooLong = getNameLength(prefix) > getMaxPrefixLength(maxLength);
+  const usedColor = isPrefixTooLong ? colors.danger : colors.primary;
 
   return (
     <Card>
@@ -46,7 +53,7 @@ export function NamePreview({ mare, prefix, initialLetter }: NamePreviewProps): 
             key={index}
             style={[
               styles.segment,
-              { backgroundColor: index < usedLength ? colors.primary : colors.track },
+              { backgroundColor: index < usedLength ? usedColor : colors.track },
             ]}
           />
         ))}
