@@ -133,12 +133,12 @@ export type NameReport = v.InferOutput<typeof nameReportSchema>;
 type NameRules = Pick<NameRequest, 'prefix' | 'initialLetter' | 'maxLength'>;
 
 function isValidName(name: string, { prefix, initialLetter, maxLength }: NameRules): boolean {
-  const givenName = removePrefix(name, prefix);
+  const hasChInsteadOfC = initialLetter === 'C' && getInitial(removePrefix(name, prefix)) === 'Ch';
   return (
     getNameLength(name) <= maxLength &&
     hasValidCharacters(name) &&
     name.startsWith(addPrefix(initialLetter, prefix)) &&
-    getInitial(givenName) === initialLetter
+    !hasChInsteadOfC
   );
 }
 
@@ -146,8 +146,9 @@ function isValidName(name: string, { prefix, initialLetter, maxLength }: NameRul
 export function selectValidNames(names: readonly string[], rules: NameRules): string[] {
   const namesByKey = new Map<string, string>();
   for (const name of names.map(normalizeName)) {
+    if (!isValidName(name, rules)) continue;
     const key = getNameKey(name);
-    if (!namesByKey.has(key) && isValidName(name, rules)) namesByKey.set(key, name);
+    if (!namesByKey.has(key)) namesByKey.set(key, name);
   }
   return [...namesByKey.values()];
 }
