@@ -14,9 +14,11 @@ export async function insertReport(pool: Pool, { name, reason }: NameReport): Pr
 
 /** Returns those of `nameKeys` that have been reported. */
 export async function findReportedKeys(pool: Pool, nameKeys: string[]): Promise<Set<string>> {
-  const { rows } = await pool.query<{ name_key: string }>(
-    'SELECT name_key FROM name_reports WHERE name_key = ANY($1)',
-    [nameKeys],
-  );
+  // A named statement is prepared once for each connection.
+  const { rows } = await pool.query<{ name_key: string }>({
+    name: 'find-reported-keys',
+    text: 'SELECT name_key FROM name_reports WHERE name_key = ANY($1)',
+    values: [nameKeys],
+  });
   return new Set(rows.map((row) => row.name_key));
 }

@@ -47,13 +47,18 @@ async function suggestNames(
     .generateNames({ sex, initialLetter, breedType, maxGivenNameLength })
     .catch(throwModelError);
 
+  const validNames = selectValidNames(givenNames, {
+    prefix: '',
+    initialLetter,
+    maxLength: maxGivenNameLength,
+  });
+
   // Without the reports an unsuitable name could be served again, so a database failure is a 503.
-  const nameKeys = givenNames.map(getNameKey);
+  const nameKeys = validNames.map(getNameKey);
   const reportedKeys = await findReportedKeys(pool, nameKeys).catch(throwDatabaseError);
-  const names = givenNames
+  return validNames
     .filter((givenName) => !reportedKeys.has(getNameKey(givenName)))
     .map((givenName) => addPrefix(givenName, prefix));
-  return selectValidNames(names, request);
 }
 
 export async function registerRoutes(

@@ -1,7 +1,6 @@
 import { buildTestServer } from '@test/server/testServer';
 import { describe, expect, it } from 'vitest';
 
-
 describe.each(['/names', '/names/report'])('the body of POST %s', (url) => {
   it.each([
     ['malformed JSON', 400, '{"name":', 'application/json', /not valid JSON/],

@@ -1,4 +1,3 @@
-
 import { sendPendingNameReports } from '@/actions/nameReports';
 import { createHttpNameService } from '@/adapters/httpNameService';
 import { createFakeServices } from '@test/fakes/fakeServices';

@@ -1,4 +1,3 @@
-
 import { buildCompletion, startStandInModel } from '@test/server/standInModel';
 import { buildTestServer } from '@test/server/testServer';
 import { describe, expect, it } from 'vitest';

@@ -1,7 +1,6 @@
 import { buildTestServer, createFixedGenerator } from '@test/server/testServer';
 import { describe, expect, it } from 'vitest';
 
-
 async function getNames(givenNames: string[], request = {}) {
   const server = await buildTestServer({ generator: createFixedGenerator(...givenNames) });
   return (await server.requestNames(request)).json().names;

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-
 import { createHttpNameService } from '@/adapters/httpNameService';
 import { buildNameRequest } from '@test/nameBuilders';
 import { startDatabaseProxy } from '@test/server/databaseProxy';

@@ -1,7 +1,6 @@
 import { buildTestServer } from '@test/server/testServer';
 import { describe, expect, it } from 'vitest';
 
-
 describe('POST /names/report', () => {
   it('returns 204 and stores only the name, the reason, a count and a date', async () => {
     const server = await buildTestServer();

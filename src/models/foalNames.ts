@@ -24,8 +24,8 @@ export function getNameLength(name: string): number {
 }
 
 /** Names that have the same key are duplicates. */
-export function getNameKey(name: string): string {
-  return normalizeName(name).toLowerCase();
+export function getNameKey(normalizedName: string): string {
+  return normalizedName.toLowerCase();
 }
 
 /** Requires at least one letter, and nothing but letters, spaces and apostrophes. */

@@ -28,5 +28,5 @@ export const nameSettingsEntries = {
 
 export function isNameReported(reportedNames: readonly ReportedName[], givenName: string): boolean {
   const key = getNameKey(givenName);
-  return reportedNames.some((reportedName) => reportedName.givenName.toLowerCase() === key);
+  return reportedNames.some((reportedName) => getNameKey(reportedName.givenName) === key);
 }
