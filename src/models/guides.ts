@@ -11,7 +11,7 @@ export type GuideKey = (typeof GUIDE_SECTIONS)[number]['guideKeys'][number];
 /** A guide that is split into what is normal and when to call the vet. */
 export type GuideTopic = Exclude<GuideKey, 'checklist' | 'feeding'>;
 
-/** Two weeks before the first checklist items fall due. */
+/** Eight weeks before the average foaling day. */
 export const PREPARATION_START_DAY = 285;
 
 /** In descending order of `firstDay`; `guideKeys` are in descending order of relevance. */

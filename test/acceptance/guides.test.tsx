@@ -1,10 +1,10 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { guideTopics } from '@/i18n/en/guideTopics';
 
 import { buildMare } from '../builders';
 import { createFakeServices } from '../fakes/fakeServices';
-import { pressButton, pressControl, pressTab } from '../interactions';
+import { pressButton, pressControl, pressTab, runAndSettle } from '../interactions';
 import { launchApp, renderApp } from '../renderApp';
 
 const TOPIC_TITLES = Object.values(guideTopics).map(({ title }) => title);
@@ -13,6 +13,12 @@ async function renderGuides(setup = {}) {
   const app = await renderApp({ mares: [buildMare({ vetPhone: '601 234 567' })], ...setup });
   await pressTab('Guides');
   return app;
+}
+
+/** Finds the tile by its exact label, because the card of a current guide has the same title. */
+function pressTile(label: string) {
+  const tile = screen.getByLabelText(label);
+  return runAndSettle(() => void fireEvent.press(tile));
 }
 
 async function renderChecklist(setup = {}) {
@@ -47,7 +53,7 @@ describe('the Guides tab', () => {
     async (label) => {
       await renderGuides();
 
-      await pressButton(label);
+      await pressTile(label);
 
       expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
       expect(screen.getByText(/not veterinary advice/)).toBeOnTheScreen();

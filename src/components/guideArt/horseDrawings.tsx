@@ -34,7 +34,7 @@ export function WinterMareDrawing({ horseColor }: DrawingProps): ReactNode {
     <>
       <Path d={SNOW_PATH} stroke={cream} strokeWidth={4} />
       <Horses figure="mareInFoal" color={horseColor} centerX={70} groundY={106} scale={0.29} />
-      <Horses figure="foal" color={cream} centerX={77} groundY={77} scale={0.075} />
+      <Path d="M78 73c-15-9-6-18 0-10.5 6-7.5 15 1.5 0 10.5Z" fill={cream} />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function ChecklistDrawing(): ReactNode {
         <Circle cx={36} cy={83} r={4.5} stroke={steel} strokeWidth={2} />
         <Path d="M48 49h20M48 66h15M48 83h18" stroke={sand} strokeWidth={4} />
       </G>
-      <Path d="M88 72v-8h20v8" stroke={sand} strokeWidth={4} />
+      <Path d="M88 72v-8h20v8" stroke={wood} strokeWidth={4} />
       <Rect x={70} y={70} width={56} height={38} rx={7} fill={green} />
       <Path d="M98 81v16M90 89h16" stroke={cream} strokeWidth={6} />
     </>

@@ -7,8 +7,7 @@ export const checklist: CzechCatalogue<typeof source> = {
   progress: 'Hotovo %{doneCount} z %{totalCount}',
   hint: 'Snažte se mít vše odškrtnuté do 320. dne.',
   complete: 'Na hříbě je vše připraveno',
-  noPregnancy:
-    'Odškrtávat můžete, jakmile budete mít březí klisnu. Každá březost má svůj nový seznam.',
+  noPregnancy: 'Odškrtávat můžete u klisny, která je březí. Každá březost má svůj nový seznam.',
   groups: {
     weeksBefore: '4–6 týdnů předem',
     box: 'Porodní box',

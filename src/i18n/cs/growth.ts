@@ -4,7 +4,7 @@ import type { growth as source } from '../en/growth';
 export const growth: CzechCatalogue<typeof source> = {
   title: 'Jak hříbě roste',
   summary: 'Za 11 měsíců od včely k ovci',
-  sizeDetail: 'Vaše hříbě v %{month}. měsíci',
+  sizeDetail: 'Vaše hříbě, %{month}. měsíc',
   month: '%{month}. měsíc',
   thisMonth: 'právě teď',
   hidden: 'Tato stránka je teď skrytá. Vrátí se s její další březostí.',

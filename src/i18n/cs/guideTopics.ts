@@ -19,7 +19,7 @@ export const guideTopics: CzechCatalogue<typeof source> = {
     callVet: {
       season: 'Jeví známky říje.',
       discharge: 'Pod ocasem je krev nebo výtok.',
-      illness: 'Má koliku, nežere nebo má teplotu 38,6 °C a více.',
+      illness: 'Má koliku, nežere nebo má teplotu 38,6\u00a0°C a více.',
       medicines: 'Před každým lékem, odčervením či očkováním, hlavně v prvních 60 dnech.',
     },
   },
@@ -37,7 +37,7 @@ export const guideTopics: CzechCatalogue<typeof source> = {
     callVet: {
       udder: 'Vemeno roste před 270. dnem nebo mléko odkapává před 320. dnem.',
       discharge: 'Objeví se jakýkoli výtok nebo krvácení.',
-      illness: 'Má koliku, nežere nebo má teplotu 38,6 °C a více.',
+      illness: 'Má koliku, nežere nebo má teplotu 38,6\u00a0°C a více.',
       belly: 'Břicho se náhle zvětší, změní tvar nebo bolí.',
       abortion: 'Ona nebo jiná klisna ve stáji zmetá. Ostatní klisny držte stranou.',
     },
@@ -67,11 +67,11 @@ export const guideTopics: CzechCatalogue<typeof source> = {
     normal: {
       udder: 'Vemeno zůstává malé asi do 280. dne a nalévá se v posledních 2–4 týdnech.',
       tail: 'Pod ocasem je čistá a suchá.',
-      temperature: 'Teplota je přibližně 36,7–38,3 °C. To samo zánět nevylučuje.',
+      temperature: 'Teplota je přibližně 36,7–38,3\u00a0°C. To samo zánět nevylučuje.',
     },
     callVet: {
       udder:
-        'Vemeno roste před 270. dnem. Odkapává-li mléko nebo má-li přes 38,3 °C, volejte ihned.',
+        'Vemeno roste před 270. dnem. Odkapává-li mléko nebo má-li přes 38,3\u00a0°C, volejte ihned.',
       discharge: 'Objeví se jakýkoli výtok, i nepatrný.',
       earlySigns: 'Před 320. dnem zjistíte voskové kapky, bílé mléko nebo vysoký vápník.',
       labour:
@@ -145,7 +145,7 @@ export const guideTopics: CzechCatalogue<typeof source> = {
     title: 'Červený vak',
     summary: 'Stav, kdy nelze čekat na příjezd veterináře',
     introduction:
-      'Placenta se odloučila předčasně a hříběti dochází kyslík. Stává se to asi u 2 porodů ze 100.',
+      'Místo světlého vaku se objeví tmavě rudý, sametový. Placenta se odloučila předčasně a hříběti dochází kyslík. Stává se to asi u 2 porodů ze 100.',
     steps: {
       call: 'Ihned volejte veterináře. Může vás vést po telefonu.',
       open: foaling.redBag.firstAid,
@@ -174,7 +174,7 @@ export const guideTopics: CzechCatalogue<typeof source> = {
       reflexes: 'Do 5 minut leží na hrudníku a do 30 minut má sací reflex.',
       steps: 'Do 1 hodiny stojí a do 2 hodin saje.',
       dung: 'Smolka začne odcházet asi do 3 hodin, moč do 6–10 hodin.',
-      temperature: 'Teplota je přibližně 37,2–38,6 °C.',
+      temperature: 'Teplota je přibližně 37,2–38,6\u00a0°C.',
     },
     callVet: {
       breathing:
@@ -199,7 +199,7 @@ export const guideTopics: CzechCatalogue<typeof source> = {
         'Lůžko do 3 hodin neodešlo nebo kus chybí. Nikdy za něj netahejte, podvažte ho nad hlezny.',
       shock: 'Ihned: kolika, bledé dásně, pocení, třes nebo zrychlený tep.',
       bleeding: 'Ihned: silné krvácení nebo tkáň vyhřezlá z vulvy.',
-      infection: 'Je apatická, nežere, má páchnoucí výtok nebo teplotu od 38,6 °C.',
+      infection: 'Je apatická, nežere, má páchnoucí výtok nebo teplotu od 38,6\u00a0°C.',
       laminitis: 'Má horká kopyta nebo se nechce hýbat. Může jít o schvácení.',
       rejection: 'Má hříbě a nenechá ho napít.',
     },

@@ -5,7 +5,7 @@ export const checklist = {
   hint: 'Aim to have it all ticked by day 320.',
   complete: 'Everything is ready for the foal',
   noPregnancy:
-    'You can tick these off once you have a mare in foal. Each pregnancy starts a fresh list.',
+    'You can tick these off for a mare who is in foal. Each pregnancy starts a fresh list.',
   groups: {
     weeksBefore: '4–6 weeks before',
     box: 'The box',
@@ -84,7 +84,7 @@ export const checklist = {
     },
     vetPhone: {
       title: 'Vet’s night number saved',
-      detail: 'Call vet then dials it with one tap.',
+      detail: 'So that help is one tap away.',
     },
     ringer: {
       title: 'Ringer on at night',

@@ -18,7 +18,7 @@ export const guideTopics = {
     callVet: {
       season: 'She shows signs of being in season.',
       discharge: 'There is blood or a discharge under her tail.',
-      illness: 'She has colic, is off her feed, or has a temperature of 38.6 °C or more.',
+      illness: 'She has colic, is off her feed, or has a temperature of 38.6\u00a0°C or more.',
       medicines: 'Before any medicine, wormer or vaccine, above all in the first 60 days.',
     },
   },
@@ -36,7 +36,7 @@ export const guideTopics = {
     callVet: {
       udder: 'The udder grows before day 270, or milk drips before day 320.',
       discharge: 'There is any discharge or bleeding.',
-      illness: 'She has colic, is off her feed, or has a temperature of 38.6 °C or more.',
+      illness: 'She has colic, is off her feed, or has a temperature of 38.6\u00a0°C or more.',
       belly: 'Her belly suddenly grows, changes shape or hurts.',
       abortion: 'She or another mare loses a foal. Keep the other mares away.',
     },
@@ -66,11 +66,11 @@ export const guideTopics = {
     normal: {
       udder: 'The udder stays small until about day 280, and fills in the last 2–4 weeks.',
       tail: 'She is clean and dry under her tail.',
-      temperature: 'Her temperature is about 36.7–38.3 °C. That alone does not rule it out.',
+      temperature: 'Her temperature is about 36.7–38.3\u00a0°C. That alone does not rule it out.',
     },
     callVet: {
       udder:
-        'The udder grows before day 270. With dripping milk or a temperature above 38.3 °C, call at once.',
+        'The udder grows before day 270. With dripping milk or a temperature above 38.3\u00a0°C, call at once.',
       discharge: 'There is any discharge, however slight.',
       earlySigns: 'You find wax, white milk or high calcium before day 320.',
       labour:
@@ -145,7 +145,7 @@ export const guideTopics = {
     title: 'Red bag',
     summary: 'The emergency that cannot wait for the vet',
     introduction:
-      'The placenta has come away too early, and the foal is losing its oxygen. It happens in about 2 births in 100.',
+      'A dark red, velvety bag appears in place of the pale sac. The placenta has come away too early, and the foal is losing its oxygen. It happens in about 2 births in 100.',
     steps: {
       call: 'Call the vet now. They can talk you through it.',
       open: foaling.redBag.firstAid,
@@ -174,7 +174,7 @@ export const guideTopics = {
       reflexes: 'It is up on its chest within 5 minutes, and tries to suck within 30.',
       steps: 'It stands within 1 hour and nurses within 2.',
       dung: 'The first dung comes by about 3 hours, and urine within 6–10.',
-      temperature: 'Its temperature is about 37.2–38.6 °C.',
+      temperature: 'Its temperature is about 37.2–38.6\u00a0°C.',
     },
     callVet: {
       breathing:
@@ -199,7 +199,7 @@ export const guideTopics = {
         'The placenta is not out at 3 hours, or a piece is missing. Never pull it: tie it up above her hocks.',
       shock: 'At once: colic, pale gums, sweating, shivering or a racing pulse.',
       bleeding: 'At once: heavy bleeding, or tissue bulging from the vulva.',
-      infection: 'She is dull or off her feed, has a smelly discharge, or reaches 38.6 °C.',
+      infection: 'She is dull or off her feed, has a smelly discharge, or reaches 38.6\u00a0°C.',
       laminitis: 'Her feet are hot or she is unwilling to move. It may be laminitis.',
       rejection: 'She has a foal and will not let it nurse.',
     },

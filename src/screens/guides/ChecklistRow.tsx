@@ -26,7 +26,7 @@ export function ChecklistRow({ item, onChange, link }: ChecklistRowProps): React
   const title = t(`checklist.items.${key}.title`);
   const detail = t(`checklist.items.${key}.detail`);
   const label = `${title}, ${detail}`;
-  const pendingIcon = onChange ? 'checkbox-blank-circle-outline' : 'circle-small';
+  const pendingIcon = onChange ? 'checkbox-blank-circle-outline' : 'circle-medium';
 
   const content = (
     <>

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Vignette } from '@/components/art/Vignette';
 import { Card } from '@/components/Card';
+import { Footnote } from '@/components/Footnote';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
-import { Footnote } from '@/components/Footnote';
 import { useServices } from '@/hooks/useAppContext';
 import { joinDetails } from '@/i18n/text';
 import { useTranslation } from '@/i18n/TranslationContext';
@@ -29,7 +29,7 @@ export function LicencesScreen(): ReactNode {
       <ListRow
         key={name}
         title={name}
-        detail={joinDetails(`© ${author}`, licence)}
+        detail={joinDetails(licence, `© ${author}`)}
         onPress={() => openWebPage(url)}
       />
     );
