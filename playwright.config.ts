@@ -43,6 +43,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'bench', testDir: 'bench' },
     { name: 'en-light', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'cs-dark',

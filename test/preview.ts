@@ -2,12 +2,11 @@ import { test as baseTest, type Page } from '@playwright/test';
 
 import { getTranslator, type TranslationKey } from '@/i18n/translator';
 import type { Language } from '@/models/settings';
-import { buildSeedEntries } from '@dev/sampleData/seed';
-import { STAND_IN_SETTINGS_KEY } from '@dev/standInControls';
 
 import { DEFAULT_NOW, toTimestamp } from './builders';
 import { captureScreen } from './captureScreen';
 import type { TestSetup } from './fakes/fakeServices';
+import { seedPreview } from './seedPreview';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -38,27 +37,9 @@ function createPreview(page: Page, language: Language, projectName: string) {
     pressText,
     setTime,
 
-    /** Opens the preview. Without any seed field it is a fresh install. */
-    async open({ now = DEFAULT_NOW, standIns, ...seed }: TestSetup = {}) {
-      const isSeeded = Object.keys(seed).length > 0;
-      const entries = isSeeded
-        ? buildSeedEntries({ ...seed, settings: { language, ...seed.settings } })
-        : [];
-      const notificationPermission = isSeeded ? 'allowed' : 'canAsk';
-      entries.push([
-        STAND_IN_SETTINGS_KEY,
-        JSON.stringify({ notificationPermission, ...standIns }),
-      ]);
-
+    async open({ now = DEFAULT_NOW, ...setup }: TestSetup = {}) {
       await page.clock.setFixedTime(toTimestamp(now));
-      // Any document of the preview's origin gives access to its storage before the app starts.
-      await page.goto('/metadata.json');
-      await page.evaluate((storageEntries) => {
-        localStorage.clear();
-        for (const [key, value] of storageEntries) localStorage.setItem(key, value);
-      }, entries);
-      await page.goto('/');
-      await page.locator('#root').getByRole('button').first().waitFor();
+      await seedPreview(page, language, setup);
     },
 
     async restartAt(localTime: string) {
