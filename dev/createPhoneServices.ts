@@ -1,3 +1,4 @@
+import { readAppConfig } from '@/adapters/appConfig';
 import { createDeviceServices } from '@/adapters/createDeviceServices';
 import type { Services } from '@/services/services';
 
@@ -5,13 +6,15 @@ import { createStandInControls } from './standInControls';
 import { createFakeBilling } from './standIns/fakeBilling';
 import { createFakeNameService } from './standIns/fakeNameService';
 
-/** The real adapters, except for the services that need a store account or a server. */
+/** The real adapters, with stand-ins for billing and, unless `NAME_SERVICE_URL` is set, names. */
 export function createPhoneServices(): Services {
   const services = createDeviceServices();
   const controls = createStandInControls();
   return {
     ...services,
     billing: createFakeBilling(controls, services),
-    nameService: createFakeNameService(controls, services.clock),
+    nameService: readAppConfig().nameServiceUrl
+      ? services.nameService
+      : createFakeNameService(controls, services.clock),
   };
 }

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     borderWidth: 1,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
   },
   label: { flexShrink: 1, fontSize: 14 },
 });
