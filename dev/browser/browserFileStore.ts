@@ -8,6 +8,11 @@ export async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
+/** The fragment of an export's URI carries the file name to the download. */
+export function createExportUri(blob: Blob, fileName: string): string {
+  return `${URL.createObjectURL(blob)}#${encodeURIComponent(fileName)}`;
+}
+
 function encodeBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
@@ -22,29 +27,37 @@ export async function loadBrowserFileStore(): Promise<FileStore> {
   const storedBlobs = await entries<string, Blob>();
   const objectUrls = new Map(storedBlobs.map(([path, blob]) => [path, URL.createObjectURL(blob)]));
 
+  async function readBlob(path: string): Promise<Blob> {
+    const objectUrl = objectUrls.get(path);
+    if (!objectUrl) throw new Error(`No file exists at path ${path}`);
+    return fetchBlob(objectUrl);
+  }
+
+  async function writeBlob(path: string, blob: Blob): Promise<void> {
+    await set(path, blob);
+    objectUrls.set(path, URL.createObjectURL(blob));
+  }
+
+  async function deleteFile(path: string): Promise<void> {
+    await del(path);
+    objectUrls.delete(path);
+  }
+
   return {
     getUri: (path) => objectUrls.get(path) ?? MISSING_FILE_URI,
+    importFile: async (sourceUri, path) => writeBlob(path, await fetchBlob(sourceUri)),
+    readBase64: async (path) => encodeBase64(await readBlob(path)),
+    readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
+    writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
+    getFileSize: async (path) => (objectUrls.has(path) ? (await readBlob(path)).size : 0),
+    deleteFile,
 
-    async importFile(sourceUri, path) {
-      const blob = await fetchBlob(sourceUri);
-      await set(path, blob);
-      objectUrls.set(path, URL.createObjectURL(blob));
+    async deleteDirectory(directoryPath) {
+      const paths = [...objectUrls.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+      await Promise.all(paths.map(deleteFile));
     },
 
-    async readBase64(path) {
-      const objectUrl = objectUrls.get(path);
-      if (!objectUrl) throw new Error(`No file exists at path ${path}`);
-      return encodeBase64(await fetchBlob(objectUrl));
-    },
-
-    async deleteFile(path) {
-      await del(path);
-      objectUrls.delete(path);
-    },
-
-    // The fragment of an export's URI carries the file name to the download.
-    writeExport: async (fileName, content) =>
-      `${URL.createObjectURL(new Blob([content]))}#${encodeURIComponent(fileName)}`,
+    writeExport: async (fileName, content) => createExportUri(new Blob([content]), fileName),
     moveToExports: async (sourceUri, fileName) => `${sourceUri}#${encodeURIComponent(fileName)}`,
 
     // Object URLs are released with the page.

@@ -1,14 +1,18 @@
 import type { AppContext } from '@/storage/appContext';
+import { deleteImportLeftovers } from '@/storage/backup/importJournal';
 import { loadAppState } from '@/storage/loadAppState';
 
 import { recordTransaction, refreshEntitlement } from './billing';
 import { sendPendingNameReports } from './nameReports';
 import { syncNotifications, watchNotificationInputs } from './syncNotifications';
 
-/** Loads the records, then deletes the files that the previous launch shared. Never rejects. */
+/** Loads the records, then deletes shared files and the leftovers of imports. Never rejects. */
 export async function startApp(context: AppContext): Promise<void> {
   await loadAppState(context);
-  await Promise.allSettled([context.services.fileStore.deleteExports()]);
+  await Promise.allSettled([
+    context.services.fileStore.deleteExports(),
+    context.enqueueWrite(() => deleteImportLeftovers(context)),
+  ]);
 }
 
 /** Runs on launch and on each return to the foreground, which also retries a failed task. */

@@ -4,14 +4,19 @@ import type { FileStore } from '@/services/fileStore';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 
+/** Deleting a missing path would throw. */
+export function deleteIfPresent(target: File | Directory): void {
+  if (target.exists) target.delete();
+}
+
 /** Creates the parent directory and deletes an existing file, on which copy and move would fail. */
 function prepareTarget(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
-  if (file.exists) file.delete();
+  deleteIfPresent(file);
   return file;
 }
 
-function prepareExport(fileName: string): File {
+export function prepareExport(fileName: string): File {
   return prepareTarget(new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName));
 }
 
@@ -24,10 +29,22 @@ export const expoFileStore: FileStore = {
 
   readBase64: (path) => new File(Paths.document, path).base64(),
 
-  async deleteFile(path) {
-    const file = new File(Paths.document, path);
-    if (file.exists) file.delete();
+  readBytes: (path) => new File(Paths.document, path).bytes(),
+
+  async writeBytes(path, bytes) {
+    const file = prepareTarget(new File(Paths.document, path));
+    file.create();
+    file.write(bytes);
   },
+
+  async getFileSize(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.size : 0;
+  },
+
+  deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+
+  deleteFile: async (path) => deleteIfPresent(new File(Paths.document, path)),
 
   async writeExport(fileName, content) {
     const file = prepareExport(fileName);
@@ -42,8 +59,5 @@ export const expoFileStore: FileStore = {
     return file.uri;
   },
 
-  async deleteExports() {
-    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-    if (directory.exists) directory.delete();
-  },
+  deleteExports: async () => deleteIfPresent(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME)),
 };

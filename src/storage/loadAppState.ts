@@ -2,8 +2,9 @@ import type * as v from 'valibot';
 
 import { entitlementSchema } from '@/models/entitlement';
 import { type LogEntry, logSchema } from '@/models/logEntries';
-import { getCurrentPregnancy, mareSchema } from '@/models/mare';
+import { getCurrentPregnancy, type Mare, mareSchema } from '@/models/mare';
 import { settingsSchema } from '@/models/settings';
+import type { KeyValueStore } from '@/services/keyValueStore';
 import type { Services } from '@/services/services';
 
 import type { AppContext, AppState } from './appContext';
@@ -18,6 +19,44 @@ import {
 import { type Manifest, readManifest, SCHEMA_VERSION, writeManifest } from './manifest';
 import { readValue, UnreadableDataError } from './storedValues';
 
+interface IsolatedReader {
+  /** Resolves with `undefined` when `key` is absent or unreadable. */
+  readonly readIsolatedValue: <Value>(
+    key: string,
+    schema: v.GenericSchema<unknown, Value>,
+  ) => Promise<Value | undefined>;
+  /** The keys that `readIsolatedValue` has failed to read so far. */
+  readonly unreadableKeys: readonly string[];
+}
+
+/** Returns a reader with which one unreadable key does not prevent reading the others. */
+export function createIsolatedReader(keyValueStore: KeyValueStore): IsolatedReader {
+  const unreadableKeys: string[] = [];
+  return {
+    unreadableKeys,
+    async readIsolatedValue(key, schema) {
+      try {
+        return await readValue(keyValueStore, key, schema);
+      } catch {
+        unreadableKeys.push(key);
+        return undefined;
+      }
+    },
+  };
+}
+
+export function sortByCreation(mares: readonly Mare[]): Mare[] {
+  return [...mares].sort((first, second) => first.createdAt - second.createdAt);
+}
+
+/** The logs of these pregnancies are always in the store. The others load on demand. */
+export function listOngoingPregnancyIds(mares: readonly Mare[]): string[] {
+  return mares
+    .map(getCurrentPregnancy)
+    .filter((pregnancy) => pregnancy.outcome === 'ongoing')
+    .map((pregnancy) => pregnancy.id);
+}
+
 async function openManifest(services: Services, allKeys: readonly string[]): Promise<Manifest> {
   const manifest = await readManifest(services.keyValueStore);
   if (manifest) return manifest;
@@ -27,54 +66,35 @@ async function openManifest(services: Services, allKeys: readonly string[]): Pro
   return writeManifest(services.keyValueStore, services.createId());
 }
 
-async function readAppState({ services, store }: AppContext): Promise<Partial<AppState>> {
+async function readRecords(
+  { services, store }: AppContext,
+  { readIsolatedValue, unreadableKeys }: IsolatedReader,
+): Promise<Partial<AppState>> {
   const allKeys = await services.keyValueStore.getAllKeys();
   const { schemaVersion, generation } = await openManifest(services, allKeys);
   if (schemaVersion > SCHEMA_VERSION) return { loadStatus: 'newerSchema' };
 
-  const unreadableKeys: string[] = [];
-  async function readIsolatedValue<Value>(
-    key: string,
-    schema: v.GenericSchema<unknown, Value>,
-  ): Promise<Value | undefined> {
-    try {
-      return await readValue(services.keyValueStore, key, schema);
-    } catch {
-      unreadableKeys.push(key);
-      return undefined;
-    }
-  }
-
   const mareKeyPrefix = getMareKeyPrefix(generation);
   const mareKeys = allKeys.filter((key) => key.startsWith(mareKeyPrefix));
-  const [settings, entitlement, storedMares] = await Promise.all([
+  const [settings, storedMares] = await Promise.all([
     readIsolatedValue(getSettingsKey(generation), settingsSchema),
-    readIsolatedValue(ENTITLEMENT_KEY, entitlementSchema),
     Promise.all(mareKeys.map((key) => readIsolatedValue(key, mareSchema))),
   ]);
-  const mares = storedMares
-    .filter((mare) => mare !== undefined)
-    .sort((first, second) => first.createdAt - second.createdAt);
+  const mares = sortByCreation(storedMares.filter((mare) => mare !== undefined));
 
   const logs: Record<string, LogEntry[]> = {};
-  const ongoingPregnancies = mares
-    .map(getCurrentPregnancy)
-    .filter((pregnancy) => pregnancy.outcome === 'ongoing');
   await Promise.all(
-    ongoingPregnancies.map(async (pregnancy) => {
-      const key = getLogKey(generation, pregnancy.id);
+    listOngoingPregnancyIds(mares).map(async (pregnancyId) => {
+      const key = getLogKey(generation, pregnancyId);
       const entries = await readIsolatedValue(key, logSchema);
-      if (!unreadableKeys.includes(key)) logs[pregnancy.id] = entries ?? [];
+      if (!unreadableKeys.includes(key)) logs[pregnancyId] = entries ?? [];
     }),
   );
 
-  const previousState = store.getState();
   return {
     loadStatus: 'ready',
     generation,
-    unreadableKeys,
-    settings: settings ?? previousState.settings,
-    entitlement: entitlement ?? previousState.entitlement,
+    settings: settings ?? store.getState().settings,
     mares,
     logs,
   };
@@ -83,10 +103,16 @@ async function readAppState({ services, store }: AppContext): Promise<Partial<Ap
 /** Reads storage into the store. Never rejects: a failure is reported through `loadStatus`. */
 export function loadAppState(context: AppContext): Promise<void> {
   return context.enqueueWrite(async () => {
-    try {
-      context.store.setState(await readAppState(context));
-    } catch {
-      context.store.setState({ loadStatus: 'unreadable' });
-    }
+    const reader = createIsolatedReader(context.services.keyValueStore);
+    // The entitlement loads even without a manifest, because an import can then make the app ready.
+    const [entitlement, records] = await Promise.all([
+      reader.readIsolatedValue(ENTITLEMENT_KEY, entitlementSchema),
+      readRecords(context, reader).catch(() => ({ loadStatus: 'unreadable' as const })),
+    ]);
+    context.store.setState((state) => ({
+      ...records,
+      entitlement: entitlement ?? state.entitlement,
+      unreadableKeys: reader.unreadableKeys,
+    }));
   });
 }

@@ -9,8 +9,10 @@ import { readValue } from './storedValues';
 /** The version of the stored data and of the backup's JSON. */
 export const SCHEMA_VERSION = 1;
 
+export const schemaVersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+
 const manifestSchema = v.object({
-  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  schemaVersion: schemaVersionSchema,
   generation: idSchema,
 });
 

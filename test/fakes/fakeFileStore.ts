@@ -1,6 +1,6 @@
 import type { FakeDisk } from './fakeDisk';
 
-const EXPORT_DIRECTORY_URI = 'file:///cache/exports/';
+export const EXPORT_DIRECTORY_URI = 'file:///cache/exports/';
 
 export function createFakeFileStore(disk: FakeDisk, documentDirectoryUri = 'file:///documents/') {
   /** File contents by URI. */
@@ -34,6 +34,21 @@ export function createFakeFileStore(disk: FakeDisk, documentDirectoryUri = 'file
     },
 
     readBase64: async (path: string) => Buffer.from(readFile(getUri(path))).toString('base64'),
+
+    readBytes: async (path: string) => new Uint8Array(readFile(getUri(path))),
+
+    async writeBytes(path: string, bytes: Uint8Array) {
+      writeFile(getUri(path), bytes);
+    },
+
+    getFileSize: async (path: string) => files.get(getUri(path))?.length ?? 0,
+
+    async deleteDirectory(path: string) {
+      for (const uri of listUris(`${getUri(path)}/`)) {
+        disk.recordWrite(uri);
+        files.delete(uri);
+      }
+    },
 
     async deleteFile(path: string) {
       disk.recordWrite(path);

@@ -1,0 +1,62 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import { listMareImages, type Mare } from '@/models/mare';
+import { MAX_PHOTO_COUNT } from '@/models/photos';
+
+import { assertWithinLimit, BackupError } from './backupError';
+import type { BackupJob } from './backupJob';
+
+export const FORMAT_NAME = 'foalward-backup';
+export const JSON_ENTRY_NAME = 'backup.json';
+
+export function getPhotoEntryName(fileName: string): string {
+  return `photos/${fileName}`;
+}
+
+export function encodeText(text: string): Uint8Array<ArrayBuffer> {
+  return new TextEncoder().encode(text);
+}
+
+export async function computeChecksum(
+  { services }: BackupJob,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<string> {
+  return bytesToHex(await services.backupFiles.computeDigest(bytes));
+}
+
+function collectKeys(value: unknown, keys: Set<string>): Set<string> {
+  if (Array.isArray(value)) {
+    for (const item of value) collectKeys(item, keys);
+  } else if (typeof value === 'object' && value !== null) {
+    for (const key of Object.keys(value)) keys.add(key);
+    collectKeys(Object.values(value), keys);
+  }
+  return keys;
+}
+
+/** Encodes `value` as JSON with sorted keys, so that equal data always has the same checksum. */
+export function encodeCanonicalJson(value: unknown): Uint8Array<ArrayBuffer> {
+  return encodeText(JSON.stringify(value, [...collectKeys(value, new Set())].sort()));
+}
+
+/** `partChecksums` are those of the metadata, the settings, each mare and each log, in order. */
+export function combineChecksums(
+  job: BackupJob,
+  partChecksums: readonly string[],
+): Promise<string> {
+  return computeChecksum(job, encodeText(partChecksums.join('')));
+}
+
+export function assertPhotoCount(mares: readonly Mare[]): void {
+  const photoCount = mares.flatMap(listMareImages).length;
+  const limit = MAX_PHOTO_COUNT;
+  if (photoCount > limit) {
+    throw new BackupError('tooManyPhotos', `photoCount ${photoCount} exceeds ${limit}`, { limit });
+  }
+}
+
+export function assertPhotoSizes(fileSizes: readonly number[]): void {
+  const totalSize = fileSizes.reduce((total, size) => total + size, 0);
+  assertWithinLimit('photo', Math.max(0, ...fileSizes));
+  assertWithinLimit('photos', totalSize);
+}
