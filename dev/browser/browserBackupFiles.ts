@@ -1,7 +1,10 @@
 import type { BackupFiles } from '@/services/backupFiles';
 
 import { createExportUri } from './browserFileStore';
+import { browserShareSheet } from './browserShareSheet';
 import { createElement } from './domElements';
+
+const isAndroid = navigator.userAgent.includes('Android');
 
 const pickedBlobs = new Map<string, Blob>();
 
@@ -16,8 +19,14 @@ function openFileChooser(): Promise<File | undefined> {
   });
 }
 
+async function downloadFile(uri: string): Promise<boolean> {
+  await browserShareSheet.shareFile(uri, 'application/zip');
+  return true;
+}
+
 export const browserBackupFiles: BackupFiles = {
-  hasPhotosInCloudBackup: !navigator.userAgent.includes('Android'),
+  hasPhotosInCloudBackup: !isAndroid,
+  saveToDirectory: isAndroid ? downloadFile : undefined,
 
   computeDigest: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)),
 
