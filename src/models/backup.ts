@@ -54,6 +54,7 @@ export interface BackupProgress {
     | 'readingLogs'
     | 'addingPhotos'
     | 'addingRecords'
+    | 'finishing'
     | 'openingFile'
     | 'checkingIntegrity'
     | 'checkingRecords'

@@ -82,7 +82,7 @@ export const backup: CzechCatalogue<typeof source> = {
     mares: 'Klisny',
     pregnancies: 'Březosti',
     foals: 'Hříbata',
-    logEntries: 'Zápisy v deníku',
+    logEntries: 'Zápisy',
     photos: 'Fotky',
   },
   progress: {
@@ -92,6 +92,7 @@ export const backup: CzechCatalogue<typeof source> = {
     readingLogs: 'Načítají se deníky…',
     addingPhotos: 'Přidávají se fotky…',
     addingRecords: 'Přidávají se záznamy…',
+    finishing: 'Dokončuje se…',
     openingFile: 'Otevírá se záloha…',
     checkingIntegrity: 'Kontroluje se soubor…',
     checkingRecords: 'Kontrolují se záznamy…',

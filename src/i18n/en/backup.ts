@@ -1,8 +1,7 @@
 export const backup = {
   status: {
     noneTitle: 'No backup yet',
-    noneMessage:
-      'One file holds all your mares, logs and photos. Keep it somewhere other than this phone.',
+    noneMessage: 'One file keeps all your mares, logs and photos safe if you lose this phone.',
     createdTitle: 'Last backup created %{day}',
     createdMessage: '%{time}. Make sure that the file is somewhere other than this phone.',
     emptyTitle: 'Nothing to back up yet',
@@ -87,6 +86,7 @@ export const backup = {
     readingLogs: 'Reading your logs…',
     addingPhotos: 'Adding photos…',
     addingRecords: 'Adding records…',
+    finishing: 'Finishing…',
     openingFile: 'Opening the backup…',
     checkingIntegrity: 'Checking for damage…',
     checkingRecords: 'Checking records…',

@@ -47,7 +47,12 @@ export function JobProgressScreen({
             {t('backup.progress.hint')}
           </AppText>
         </Column>
-        <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
+        <Button
+          variant="text"
+          label={t('common.cancel')}
+          isDisabled={stage === 'finishing'}
+          onPress={onCancel}
+        />
       </Column>
     </Screen>
   );

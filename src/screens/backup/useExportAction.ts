@@ -34,6 +34,7 @@ export function useExportAction(): (destination: ExportDestination) => BackupAct
 
   return (destination) => async (options) => {
     const backup = await createBackup(context, options);
+    options.onProgress?.({ stage: 'finishing', percent: 100 });
     if (!(await confirmOmissions(backup.omissions))) {
       await deleteTemporaryFile(context, backup.uri);
     } else if (destination === 'shareSheet') {
