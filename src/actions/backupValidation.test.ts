@@ -63,11 +63,7 @@ const INVALID_ARCHIVES = [
     'records in the backup are damaged',
     () => flipBit(BACKUP, findOffset('Cassini')),
   ],
-  [
-    'truncated JSON',
-    'records in the backup are damaged',
-    () => editBackupText((json) => json.slice(0, 900)),
-  ],
+  ['truncated JSON', 'is cut short', () => editBackupText((json) => json.slice(0, 900))],
   [
     'a flipped bit in a photo',
     'photo in the backup is damaged',

@@ -116,6 +116,8 @@ export const backup: CzechCatalogue<typeof source> = {
       'Zip obsahuje více záloh. Rozbalte ho a zabalte jen tu, kterou chcete obnovit.',
     newerSchema:
       'Zálohu vytvořila novější verze aplikace Foalward. Aktualizujte aplikaci a zkuste to znovu.',
+    invalidJson:
+      'Soubor se záznamy (backup.json) je neúplný, nebo už není platný JSON. Zkopírujte znovu původní zálohu, nebo použijte jinou.',
     damagedRecords:
       'Záznamy v záloze jsou poškozené nebo upravené. Zkopírujte znovu původní soubor, nebo použijte jinou zálohu.',
     invalidRecord: 'V jednom záznamu v záloze chybí údaj, nebo není platný. Použijte jinou zálohu.',

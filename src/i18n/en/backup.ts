@@ -111,6 +111,8 @@ export const backup = {
       'The zip holds more than one backup. Unzip it, then zip only the one you want.',
     newerSchema:
       'The backup was made by a newer version of Foalward. Update the app, then try again.',
+    invalidJson:
+      'The records file (backup.json) is cut short or is no longer valid JSON. Copy the original backup again, or use another one.',
     damagedRecords:
       'The records in the backup are damaged or have been edited. Copy the original file again, or use another backup.',
     invalidRecord: 'A record in the backup has a missing or impossible value. Use another backup.',

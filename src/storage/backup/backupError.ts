@@ -12,6 +12,7 @@ type BackupErrorReason =
   | 'notBackup'
   | 'multipleBackups'
   | 'newerSchema'
+  | 'invalidJson'
   | 'damagedRecords'
   | 'invalidRecord'
   | 'oversizedRecord'

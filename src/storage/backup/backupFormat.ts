@@ -34,9 +34,19 @@ function collectKeys(value: unknown, keys: Set<string>): Set<string> {
   return keys;
 }
 
-/** Encodes `value` as JSON with sorted keys, so that equal data always has the same checksum. */
+/** Returns `value` with its strings in Unicode NFC, the form in which the app stores text. */
+export function normalizeStrings(value: unknown): unknown {
+  const json = JSON.stringify(value);
+  if (json === json.normalize('NFC')) return value;
+  return JSON.parse(json, (_key, item: unknown) =>
+    typeof item === 'string' ? item.normalize('NFC') : item,
+  );
+}
+
+/** Encodes `value` with sorted keys and NFC text, so that equal data has the same checksum. */
 export function encodeCanonicalJson(value: unknown): Uint8Array<ArrayBuffer> {
-  return encodeText(JSON.stringify(value, [...collectKeys(value, new Set())].sort()));
+  const sortedKeys = [...collectKeys(value, new Set())].sort();
+  return encodeText(JSON.stringify(normalizeStrings(value), sortedKeys));
 }
 
 /** `partChecksums` are those of the metadata, the settings, each mare and each log, in order. */

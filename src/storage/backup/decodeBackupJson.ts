@@ -22,6 +22,7 @@ import {
   encodeCanonicalJson,
   FORMAT_NAME,
   JSON_ENTRY_NAME,
+  normalizeStrings,
 } from './backupFormat';
 import type { BackupJob } from './backupJob';
 
@@ -54,7 +55,7 @@ async function parseJson(job: BackupJob, bytes: Uint8Array): Promise<unknown> {
   try {
     return JSON.parse([...texts, decoder.decode()].join(''));
   } catch (cause) {
-    throw new BackupError('damagedRecords', `${JSON_ENTRY_NAME} is not valid JSON`, { cause });
+    throw new BackupError('invalidJson', `${JSON_ENTRY_NAME} is not valid JSON`, { cause });
   }
 }
 
@@ -90,7 +91,7 @@ function parseRecord<Value>(
   schema: v.GenericSchema<unknown, Value>,
   input: unknown,
 ): Value {
-  const result = v.safeParse(schema, input, { abortEarly: true });
+  const result = v.safeParse(schema, normalizeStrings(input), { abortEarly: true });
   if (!result.success) {
     throw new BackupError('invalidRecord', `${path} is invalid: ${v.summarize(result.issues)}`);
   }
