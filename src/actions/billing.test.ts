@@ -4,6 +4,7 @@ import { createStoreBilling } from '@/adapters/storeBilling';
 import { MINUTE_MS } from '@/models/dates';
 import { getEditableMares, getMareLimit } from '@/models/entitlement';
 import { ENTITLEMENT_KEY } from '@/storage/keys';
+import { loadLog } from '@/storage/logStorage';
 import { TEST_CODE_FOR_TWO_SLOTS } from '@dev/standIns/testSlotCode';
 import { buildLogEntry, buildLogs, buildMare, buildReminder } from '@test/builders';
 import { flushPromises, loadContext, reloadContext, startContext } from '@test/loadContext';
@@ -193,7 +194,9 @@ describe('a downgrade with 8 mares', () => {
 
     await purchaseProduct(context, 'lifetime');
 
-    expect((await reloadContext(context)).store.getState()).toMatchObject({ mares, logs });
+    const nextContext = await reloadContext(context);
+    await loadLog(nextContext, readOnlyMare.pregnancies[0].id);
+    expect(nextContext.store.getState()).toMatchObject({ mares, logs });
   });
 
   const mareId = readOnlyMare.id;

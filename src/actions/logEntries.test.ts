@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { loadLog } from '@/storage/logStorage';
 import { buildLogEntry, buildLogs, buildMare } from '@test/builders';
 import { loadContext, reloadContext } from '@test/loadContext';
 
@@ -14,7 +15,7 @@ function loadLogContext(entries = [oldEntry, latestReading, latestEntry]) {
   return loadContext({ mares: [mare], logs: buildLogs(mare, entries), now: '2027-04-09T07:00' });
 }
 
-const getEntries = (context) => context.store.getState().logs[mare.pregnancies[0].id];
+const loadEntries = (context) => loadLog(context, mare.pregnancies[0].id);
 
 describe('saveLogEntry', () => {
   it('keeps the log in order of time', async () => {
@@ -22,7 +23,7 @@ describe('saveLogEntry', () => {
 
     await saveLogEntry(context, mare.id, latestReading);
 
-    expect(getEntries(context)).toEqual([oldEntry, latestReading, latestEntry]);
+    expect(await loadEntries(context)).toEqual([oldEntry, latestReading, latestEntry]);
   });
 
   it('writes one key', async () => {
@@ -51,7 +52,7 @@ describe('saveLogEntry', () => {
 
     await saveLogEntry(context, mare.id, { ...latestEntry, note });
 
-    expect(getEntries(await reloadContext(context))).toHaveLength(1000);
+    expect(await loadEntries(await reloadContext(context))).toHaveLength(1000);
   });
 });
 
@@ -64,7 +65,7 @@ describe('deleteLogEntry on the free tier', () => {
 
     await deleteLogEntry(context, mare.id, entry.id);
 
-    expect(getEntries(context)).not.toContainEqual(entry);
+    expect(await loadEntries(context)).not.toContainEqual(entry);
   });
 
   it('refuses an older entry', async () => {

@@ -55,14 +55,12 @@ describe('loadAppState', () => {
     expect(context.store.getState().loadStatus).toBe(expectedStatus);
   });
 
-  it('reads only the logs of ongoing pregnancies', async () => {
+  it('reads no log', async () => {
     const ongoingPregnancy = buildPregnancy({ breedingDate: '2027-05-01' });
     const mare = buildMare({ pregnancies: [buildFoaledPregnancy(), ongoingPregnancy] });
 
     const { services } = await loadContext({ mares: [mare] });
 
-    expect(services.keyValueStore.readKeys.filter((key) => key.includes(':log:'))).toEqual([
-      getLogKey(SEED_GENERATION, ongoingPregnancy.id),
-    ]);
+    expect(services.keyValueStore.readKeys.filter((key) => key.includes(':log:'))).toEqual([]);
   });
 });

@@ -1,8 +1,7 @@
 import type * as v from 'valibot';
 
 import { entitlementSchema } from '@/models/entitlement';
-import { type LogEntry, logSchema } from '@/models/logEntries';
-import { getCurrentPregnancy, type Mare, mareSchema } from '@/models/mare';
+import { type Mare, mareSchema } from '@/models/mare';
 import { settingsSchema } from '@/models/settings';
 import type { KeyValueStore } from '@/services/keyValueStore';
 import type { Services } from '@/services/services';
@@ -11,7 +10,6 @@ import type { AppContext, AppState } from './appContext';
 import {
   ENTITLEMENT_KEY,
   GENERATIONS_PREFIX,
-  getLogKey,
   getMareKeyPrefix,
   getSettingsKey,
   MANIFEST_KEY,
@@ -49,14 +47,6 @@ export function sortByCreation(mares: readonly Mare[]): Mare[] {
   return [...mares].sort((first, second) => first.createdAt - second.createdAt);
 }
 
-/** The logs of these pregnancies are always in the store. The others load on demand. */
-export function listOngoingPregnancyIds(mares: readonly Mare[]): string[] {
-  return mares
-    .map(getCurrentPregnancy)
-    .filter((pregnancy) => pregnancy.outcome === 'ongoing')
-    .map((pregnancy) => pregnancy.id);
-}
-
 async function openManifest(services: Services, allKeys: readonly string[]): Promise<Manifest> {
   const manifest = await readManifest(services.keyValueStore);
   if (manifest) return manifest;
@@ -68,7 +58,7 @@ async function openManifest(services: Services, allKeys: readonly string[]): Pro
 
 async function readRecords(
   { services, store }: AppContext,
-  { readIsolatedValue, unreadableKeys }: IsolatedReader,
+  { readIsolatedValue }: IsolatedReader,
 ): Promise<Partial<AppState>> {
   const allKeys = await services.keyValueStore.getAllKeys();
   const { schemaVersion, generation } = await openManifest(services, allKeys);
@@ -82,21 +72,13 @@ async function readRecords(
   ]);
   const mares = sortByCreation(storedMares.filter((mare) => mare !== undefined));
 
-  const logs: Record<string, LogEntry[]> = {};
-  await Promise.all(
-    listOngoingPregnancyIds(mares).map(async (pregnancyId) => {
-      const key = getLogKey(generation, pregnancyId);
-      const entries = await readIsolatedValue(key, logSchema);
-      if (!unreadableKeys.includes(key)) logs[pregnancyId] = entries ?? [];
-    }),
-  );
-
   return {
     loadStatus: 'ready',
     generation,
     settings: settings ?? store.getState().settings,
     mares,
-    logs,
+    // Validating every mare's log would dominate start-up, so each loads on first use.
+    logs: {},
   };
 }
 

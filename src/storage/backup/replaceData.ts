@@ -1,7 +1,7 @@
 import type { BackupRecords } from '@/models/backup';
 
 import { ENTITLEMENT_KEY, getLogKey, getMareKey, getPhotoPath, getSettingsKey } from '../keys';
-import { listOngoingPregnancyIds, sortByCreation } from '../loadAppState';
+import { sortByCreation } from '../loadAppState';
 import { writeManifest } from '../manifest';
 import { serializeValue } from '../storedValues';
 import type { BackupJob } from './backupJob';
@@ -44,8 +44,6 @@ async function revertManifest({ services, store }: BackupJob, generation: string
 }
 
 function publishRecords({ store }: BackupJob, generation: string, records: BackupRecords): void {
-  const logs = new Map(records.logs.map((log) => [log.pregnancyId, log.entries]));
-  const ongoingIds = listOngoingPregnancyIds(records.mares);
   store.setState(({ unreadableKeys }) => ({
     loadStatus: 'ready',
     generation,
@@ -53,7 +51,7 @@ function publishRecords({ store }: BackupJob, generation: string, records: Backu
     unsavedMareIds: [],
     settings: records.settings,
     mares: sortByCreation(records.mares),
-    logs: Object.fromEntries(ongoingIds.map((id) => [id, logs.get(id) ?? []])),
+    logs: {},
   }));
 }
 
