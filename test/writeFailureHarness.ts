@@ -82,6 +82,7 @@ export async function runWithFailures(runAction, failures = { failureCount: 0 })
     mares: MARES,
     logs: buildLogs(mare, [logEntry]),
     tier: 'lifetime',
+    standIns: { nameService: 'fail' },
     now: '2027-04-16T04:00',
   });
   const { disk, fileStore } = context.services;

@@ -3,11 +3,15 @@ import { describe, expect, it } from 'vitest';
 import { recordTransaction, redeemSlotCode } from '@/actions/billing';
 import { addBreeding, deleteBreeding, updateBreeding } from '@/actions/breedings';
 import * as eventActions from '@/actions/checkEvents';
+import { saveChecklistItem } from '@/actions/checklist';
 import * as foalingActions from '@/actions/foaling';
+import { toggleShortlistedName } from '@/actions/foalNames';
 import { deleteFoal, renameFoal, requestReviewOnce, saveFoal } from '@/actions/foals';
 import { deleteLogEntry, saveLogEntry } from '@/actions/logEntries';
 import * as mareActions from '@/actions/mares';
+import { reportName } from '@/actions/nameReports';
 import { toggleAdvanceDay } from '@/actions/notificationSettings';
+import { deletePhoto, savePhoto } from '@/actions/photos';
 import * as pregnancyActions from '@/actions/pregnancies';
 import { deleteReminder, saveReminder, setReminderActive } from '@/actions/reminders';
 import { changeSettings, selectMare, selectUnits } from '@/actions/settings';
@@ -26,6 +30,8 @@ import {
 
 const [pregnancy] = mare.pregnancies;
 const [breeding] = pregnancy.breedings;
+const [photo] = pregnancy.photos;
+const photoReference = { mareId: mare.id, pregnancyId: pregnancy.id, photoId: photo.id };
 const [reminder] = mare.reminders;
 const [foal] = foaledMare.pregnancies[0].foals;
 const movedEvent = { mareId: mare.id, eventId: 'moved-event' };
@@ -80,6 +86,11 @@ const ACTION_CALLS = [
   [renameFoal, foalReference, 'Comet'],
   [deleteFoal, foalReference],
   [requestReviewOnce],
+  [savePhoto, photoReference, { ...photo, image: PICKED_IMAGE }],
+  [deletePhoto, photoReference],
+  [saveChecklistItem, mare.id, { key: 'boosters', isDone: true }],
+  [toggleShortlistedName, 'Bella Aurora'],
+  [reportName, 'Bella Aurora', ''],
   [saveWallpaper, mare.id, { wallpaperId: 'dawn', wallpaperPhoto: PICKED_IMAGE }],
   [changeSettings, { language: 'cs' }],
   [selectMare, foaledMare.id],

@@ -39,6 +39,17 @@ for (const billing of ['cancel', 'fail', 'pending']) {
   });
 }
 
+test('a stalled purchase', async ({ preview, page }) => {
+  await openPaywall(preview);
+  // The dev panel is hidden at phone width.
+  await page.getByLabel('billing').selectOption('stall', { force: true });
+  await preview.press('plans.products.lifetime.buy');
+  await preview.capture('paywall-purchasing');
+  await page.clock.fastForward('01:00');
+  await page.getByText(preview.t('plans.outcomes.timedOut')).waitFor();
+  await preview.capture('paywall-timed-out');
+});
+
 test('after a downgrade', async ({ preview }) => {
   const luna = buildMare({ name: 'Luna', breedingDate: '2026-06-20' });
   await preview.open({ mares: [buildMare(), luna], settings: { selectedMareId: luna.id } });
