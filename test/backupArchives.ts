@@ -38,7 +38,8 @@ export async function readAllData({ services }: { services: FakeServices }) {
     if (entries.length > 0) logs[id] = entries;
   }
   for (const fileName of listPhotoFileNames(mares)) {
-    photos[fileName] = await services.fileStore.readBase64(getPhotoPath(generation, fileName));
+    const bytes = await services.fileStore.readBytes(getPhotoPath(generation, fileName));
+    photos[fileName] = Buffer.from(bytes).toString('base64');
   }
   return { settings, mares, logs, photos };
 }

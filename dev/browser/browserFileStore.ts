@@ -13,15 +13,6 @@ export function createExportUri(blob: Blob, fileName: string): string {
   return `${URL.createObjectURL(blob)}#${encodeURIComponent(fileName)}`;
 }
 
-function encodeBase64(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve((reader.result as string).replace(/^data:.*?,/, ''));
-    reader.onerror = () => reject(new Error('FileReader failed', { cause: reader.error }));
-    reader.readAsDataURL(blob);
-  });
-}
-
 /** Keeps files as blobs in IndexedDB, with an object URL for each. */
 export async function loadBrowserFileStore(): Promise<FileStore> {
   const storedBlobs = await entries<string, Blob>();
@@ -46,7 +37,6 @@ export async function loadBrowserFileStore(): Promise<FileStore> {
   return {
     getUri: (path) => objectUrls.get(path) ?? MISSING_FILE_URI,
     importFile: async (sourceUri, path) => writeBlob(path, await fetchBlob(sourceUri)),
-    readBase64: async (path) => encodeBase64(await readBlob(path)),
     readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
     getFileSize: async (path) => (objectUrls.has(path) ? (await readBlob(path)).size : 0),

@@ -23,7 +23,7 @@ describe('expoFileStore', () => {
   it('copies a file into directories that do not exist yet', async () => {
     await expoFileStore.importFile(createCacheFile('picked.jpg', 'abc').uri, 'photos/a/1.jpg');
 
-    expect(await expoFileStore.readBase64('photos/a/1.jpg')).toBe('YWJj');
+    expect([...(await expoFileStore.readBytes('photos/a/1.jpg'))]).toEqual([97, 98, 99]);
   });
 
   it('replaces the bytes of an existing file', async () => {

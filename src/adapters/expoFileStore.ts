@@ -27,8 +27,6 @@ export const expoFileStore: FileStore = {
     await new File(sourceUri).copy(prepareTarget(new File(Paths.document, path)));
   },
 
-  readBase64: (path) => new File(Paths.document, path).base64(),
-
   readBytes: (path) => new File(Paths.document, path).bytes(),
 
   async writeBytes(path, bytes) {

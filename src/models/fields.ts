@@ -20,7 +20,7 @@ export function isWithinLength(text: string, maxLength: number): boolean {
   return text.length <= maxLength || countCharacters(text) <= maxLength;
 }
 
-export function createTextSchema(maxLength: number): v.GenericSchema<string> {
+function createTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.check((text) => isWithinLength(text, maxLength), `Text exceeds maxLength ${maxLength}`),

@@ -38,7 +38,7 @@ export const UNITS: Record<Unit, UnitDefinition> = {
   },
 };
 
-export type MeasurementError =
+type MeasurementError =
   'comparison' | 'interval' | 'multipleSeparators' | 'notNumber' | 'notWhole' | 'outOfRange';
 
 /** `value` is `undefined` for blank input. */

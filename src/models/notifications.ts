@@ -7,8 +7,7 @@ import { idSchema } from './fields';
 export const MAX_PENDING_NOTIFICATIONS = 64;
 export const MAX_ROUTINE_NOTIFICATIONS = 56;
 
-export const NOTIFICATION_CHANNELS = ['reminders', 'foaling'] as const;
-export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
+export type NotificationChannel = 'reminders' | 'foaling';
 
 export type NotificationPermission = 'allowed' | 'canAsk' | 'blocked';
 

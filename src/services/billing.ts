@@ -1,7 +1,7 @@
 import type { Tier } from '@/models/entitlement';
 import type { Product, ProductId, SlotCodeResult, Transaction } from '@/models/purchases';
 
-export type PurchaseResult =
+type PurchaseResult =
   | { readonly status: 'purchased'; readonly transaction: Transaction }
   | { readonly status: 'cancelled' }
   /** Awaits approval or payment. The transaction listener delivers it when it completes. */

@@ -1,4 +1,4 @@
-export interface DialogButton {
+interface DialogButton {
   readonly label: string;
   readonly isDestructive?: boolean;
 }

@@ -3,7 +3,6 @@ export interface FileStore {
   readonly getUri: (path: string) => string;
   /** Copies the file at `sourceUri` to `path`, creating parent directories. */
   readonly importFile: (sourceUri: string, path: string) => Promise<void>;
-  readonly readBase64: (path: string) => Promise<string>;
   readonly readBytes: (path: string) => Promise<Uint8Array<ArrayBuffer>>;
   /** Creates or replaces the file at `path`, creating parent directories. Not atomic. */
   readonly writeBytes: (path: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;

@@ -33,8 +33,6 @@ export function createFakeFileStore(disk: FakeDisk, documentDirectoryUri = 'file
       writeFile(getUri(path), readFile(sourceUri));
     },
 
-    readBase64: async (path: string) => Buffer.from(readFile(getUri(path))).toString('base64'),
-
     readBytes: async (path: string) => new Uint8Array(readFile(getUri(path))),
 
     async writeBytes(path: string, bytes: Uint8Array) {

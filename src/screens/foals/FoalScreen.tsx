@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Landscape } from '@/components/art/Landscape';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ValueRow } from '@/components/ValueRow';
@@ -23,6 +22,7 @@ import { RADII } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { PregnancyLinkRow } from '../shared/PregnancyLinkRow';
 import { type MareScreenProps, withMare } from '../shared/withMare';
 
 /** The drawing stays under the photo, so it also covers a missing file. */
@@ -74,16 +74,8 @@ function FoalPage({ mare, params }: MareScreenProps<'Foal'>): ReactNode {
         ))}
       </RowGroup>
       <RowGroup>
-        <ListRow
-          icon="share-variant-outline"
-          title={t('mare.rows.share')}
-          onPress={() => navigation.navigate('Share', pregnancyParams)}
-        />
-        <ListRow
-          icon="creation"
-          title={t('mare.rows.foalNames')}
-          onPress={() => navigation.navigate('Names', params)}
-        />
+        <PregnancyLinkRow routeName="Share" params={pregnancyParams} />
+        <PregnancyLinkRow routeName="Names" params={params} />
       </RowGroup>
       {!mare.isArchived && pregnancy.foals.length < MAX_FOALS_PER_PREGNANCY && (
         <Button

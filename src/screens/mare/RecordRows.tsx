@@ -7,6 +7,8 @@ import { useTranslation } from '@/i18n/TranslationContext';
 import { getCurrentPregnancy, type Mare } from '@/models/mare';
 import { getFoalName, listOffspring } from '@/selectors/offspring';
 
+import { PregnancyLinkRow } from '../shared/PregnancyLinkRow';
+
 export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,23 +25,11 @@ export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
           .join(', ')}
         onPress={() => navigation.navigate('Offspring', params)}
       />
-      <ListRow
-        icon="image-multiple-outline"
-        title={t('mare.rows.photos')}
-        onPress={() => navigation.navigate('Photos', params)}
-      />
+      <PregnancyLinkRow routeName="Photos" params={params} />
       {(outcome === 'ongoing' || outcome === 'foaled') && (
-        <ListRow
-          icon="creation"
-          title={t('mare.rows.foalNames')}
-          onPress={() => navigation.navigate('Names', params)}
-        />
+        <PregnancyLinkRow routeName="Names" params={params} />
       )}
-      <ListRow
-        icon="share-variant-outline"
-        title={t('mare.rows.share')}
-        onPress={() => navigation.navigate('Share', params)}
-      />
+      <PregnancyLinkRow routeName="Share" params={params} />
       <ListRow
         icon="history"
         title={t('pregnancy.earlier.title')}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ListRow';
@@ -15,12 +14,12 @@ import { formatOutcome, formatRisks } from '@/selectors/pregnancySummary';
 
 import { getEventIcon } from '../shared/eventPresentation';
 import { PregnancyFoals } from '../shared/PregnancyFoals';
+import { PregnancyLinkRow } from '../shared/PregnancyLinkRow';
 import { type MareScreenProps, withMare } from '../shared/withMare';
 
 function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): ReactNode {
   const translator = useTranslation();
   const { t, formatDate } = translator;
-  const navigation = useNavigation();
   const pregnancy = getPregnancy(mare, params.pregnancyId);
   const gestationLength = getGestationLength(pregnancy);
   const risks = joinDetails(formatRisks(translator, pregnancy), pregnancy.riskNote);
@@ -64,21 +63,9 @@ function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): 
         </RowGroup>
       )}
       <RowGroup title={t('pregnancy.record.more')}>
-        <ListRow
-          icon="notebook-edit-outline"
-          title={t('common.tabs.Log')}
-          onPress={() => navigation.navigate('PregnancyLog', params)}
-        />
-        <ListRow
-          icon="image-multiple-outline"
-          title={t('mare.rows.photos')}
-          onPress={() => navigation.navigate('Photos', params)}
-        />
-        <ListRow
-          icon="share-variant-outline"
-          title={t('mare.rows.share')}
-          onPress={() => navigation.navigate('Share', params)}
-        />
+        <PregnancyLinkRow routeName="PregnancyLog" params={params} />
+        <PregnancyLinkRow routeName="Photos" params={params} />
+        <PregnancyLinkRow routeName="Share" params={params} />
       </RowGroup>
     </Screen>
   );
