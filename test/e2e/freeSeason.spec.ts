@@ -68,7 +68,7 @@ test('a Czech owner on the free plan installs on day 250 and sees her foal born'
   await test.step('records the birth and the three steps', async () => {
     await pressText('Hříbě je venku');
     await preview.restartAt('2027-04-07T04:00');
-    for (const step of ['Stojí', 'Lůžko', 'Saje']) await pressText(`Hotovo: ${step}`);
+    for (const step of ['Vstání', 'Lůžko', 'Napití']) await pressText(`Hotovo: ${step}`);
     await pressText('Záznam o narození');
     await pressText('Klisnička', 'radio');
     await preview.fill('foals.name', 'Jitřenka');

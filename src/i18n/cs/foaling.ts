@@ -22,8 +22,8 @@ export const foaling: CzechCatalogue<typeof source> = {
   overdue: 'Od odtoku vody uplynulo 20 minut a hříbě není venku.',
   timers: {
     stageTwo: 'Vypuzování',
-    stand: 'Stojí',
-    nurse: 'Saje',
+    stand: 'Vstání',
+    nurse: 'Napití',
     placenta: 'Lůžko',
   },
   whiteSac: {

@@ -42,7 +42,7 @@ export const notifications: CzechCatalogue<typeof source> = {
     heading: 'Uslyšíte ho?',
     explanation:
       'Zkouška zní stejně jako časovač při porodu. Po odeslání telefon zamkněte. Ztlumený telefon nezazvoní.',
-    send: 'Poslat zkušební upozornění',
+    send: 'Poslat zkoušku',
     sent: 'Dorazí asi za 5 sekund',
     blocked: 'Upozornění jsou vypnutá. Nejdřív je povolte v nastavení telefonu.',
     title: 'Zkušební upozornění Foalward',

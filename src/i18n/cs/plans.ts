@@ -18,7 +18,7 @@ export const plans: CzechCatalogue<typeof source> = {
   included: 'V ceně',
   cancellation:
     'Předplatné můžete spravovat či zrušit v účtu obchodu s aplikacemi. Když skončí, nic se nesmaže.',
-  alwaysFree: 'Režim porodu, časovače po porodu a záloha jsou vždy zdarma.',
+  alwaysFree: 'Režim porodu a záloha jsou vždy zdarma.',
   headlines: {
     general: 'Foalward Premium',
     addMare: 'Místo pro další klisnu',

@@ -15,7 +15,7 @@ export const plans = {
   included: 'Included',
   cancellation:
     'Manage or cancel the subscription in your app store account. If it ends, nothing is deleted.',
-  alwaysFree: 'Foaling mode, newborn timers and backup are always free.',
+  alwaysFree: 'Foaling timers and backup are always free.',
   headlines: {
     general: 'Foalward Premium',
     addMare: 'Room for another mare',
