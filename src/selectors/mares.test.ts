@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildFoaledPregnancy, buildMare } from '@test/builders';
 
-import { buildMareSections } from './mares';
+import { buildMareSections, getSelectedMare } from './mares';
 
 const mares = [
   buildMare({ name: 'Zora', isArchived: true }),
@@ -29,5 +29,17 @@ describe('buildMareSections', () => {
 
   it('searches without regard to case, diacritics or spaces', () => {
     expect(listNames(' zof ')).toEqual([['inFoal', ['Žofie']]]);
+  });
+});
+
+describe('getSelectedMare', () => {
+  it('falls back to the oldest unarchived mare, also after she has foaled', () => {
+    const [archivedMare, , foaledMare, mareInFoal] = mares;
+    const data = {
+      mares: [archivedMare, foaledMare, mareInFoal],
+      settings: { selectedMareId: 'deleted' },
+    };
+
+    expect(getSelectedMare(data).name).toBe('Luna');
   });
 });

@@ -4,7 +4,6 @@ import {
   compareByFoalingOrder,
   getCurrentPregnancy,
   getOngoingBreedingDate,
-  listActiveMares,
   type Mare,
 } from '@/models/mare';
 
@@ -16,9 +15,11 @@ export interface MareSection {
   readonly data: readonly Mare[];
 }
 
-/** Returns the mare that the tabs show: the selected one, or else the one nearest to foaling. */
+/** Returns the mare that the tabs show. The fallback does not change when a pregnancy ends. */
 export function getSelectedMare({ mares, settings }: AppData): Mare | undefined {
-  return findById(mares, settings.selectedMareId) ?? listActiveMares(mares)[0] ?? mares[0];
+  return (
+    findById(mares, settings.selectedMareId) ?? mares.find((mare) => !mare.isArchived) ?? mares[0]
+  );
 }
 
 function getMareGroup(mare: Mare): MareGroup {
