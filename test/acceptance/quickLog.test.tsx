@@ -111,6 +111,27 @@ describe('Quick log', () => {
     expect(readStoredEntries(app)).toMatchObject([{ milk: 'yellowSticky' }]);
   });
 
+  it('records the time of saving when the form was opened hours earlier', async () => {
+    const app = await openQuickLog({ now: '2027-04-08T09:00' });
+    await app.advanceClockTo('2027-04-08T19:30');
+
+    await typeText('Calcium', '100');
+    await pressButton('Save');
+
+    expect(screen.getByTestId('calcium-card')).toHaveTextContent(/Today, 19:30/);
+  });
+
+  it('refuses a time in the future', async () => {
+    const app = await openQuickLog();
+    await typeText('Calcium', '100');
+    await pressButton(/^When · Time/);
+    await app.answerTimePicker('19:05');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/That time is in the future/)).toBeOnTheScreen();
+  });
+
   it('refuses an entry with no field', async () => {
     await openQuickLog();
 

@@ -69,7 +69,7 @@ function QuickLog({ mare, params }: MareScreenProps<'QuickLog'>): ReactNode {
       subtitle={mare.name}
       form={form}
       getSubmission={(values) => {
-        const entry = { ...values, id: entryId };
+        const entry = logForm.buildEntry(values);
         return {
           action: (context) => saveLogEntry(context, mare.id, entry),
           onSuccess: () => closeForm(entry),

@@ -19,6 +19,7 @@ import {
 export interface LogForm {
   readonly form: SchemaForm<LogFormInput, LogFormOutput>;
   readonly entryId: string;
+  readonly buildEntry: (values: LogFormOutput) => LogEntry;
   readonly units: Record<MeasurementName, Unit>;
   readonly switchCalciumUnit: () => void;
   readonly switchTemperatureUnit: () => void;
@@ -62,6 +63,13 @@ export function useLogForm(editedEntry: LogEntry | undefined): LogForm {
     form,
     entryId: entry.id,
     units,
+
+    // A form opened from the 09:00 reminder may be filled in that evening.
+    buildEntry(values) {
+      const hasDefaultTime = !editedEntry && values.observedAt === entry.observedAt;
+      const observedAt = hasDefaultTime ? context.services.clock.getNow() : values.observedAt;
+      return { ...values, id: entry.id, observedAt };
+    },
 
     switchCalciumUnit() {
       const newUnit = calciumUnit === 'ppm' ? 'dH' : 'ppm';
