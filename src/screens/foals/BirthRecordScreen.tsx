@@ -16,9 +16,11 @@ import { useRetainedRecord } from '@/hooks/useRetainedRecord';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { findById } from '@/models/collections';
 import { MAX_NOTE_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/models/fields';
+import { listRunningTimers } from '@/models/foalingTimers';
 import { FOAL_SEXES } from '@/models/foals';
 import { getPregnancy } from '@/models/mare';
 import { getLastBreedingDate } from '@/models/pregnancy';
+import { DARK_THEME, ThemeContext, useTheme } from '@/theme/ThemeContext';
 
 import { DateTimeField } from '../shared/DateTimeField';
 import { createDeletion, FormScreen } from '../shared/FormScreen';
@@ -123,4 +125,15 @@ function BirthRecord({ mare, params }: MareScreenProps<'BirthRecord'>): ReactNod
   );
 }
 
-export const BirthRecordScreen = withMare(BirthRecord);
+/** Stays dark while the newborn timers run, because it is then filled in beside the mare. */
+function ThemedBirthRecord(props: MareScreenProps<'BirthRecord'>): ReactNode {
+  const appTheme = useTheme();
+  const hasRunningTimer = listRunningTimers(props.mare, useNow()).length > 0;
+  return (
+    <ThemeContext value={hasRunningTimer ? DARK_THEME : appTheme}>
+      <BirthRecord {...props} />
+    </ThemeContext>
+  );
+}
+
+export const BirthRecordScreen = withMare(ThemedBirthRecord);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
@@ -7,8 +8,10 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { formatOutcome } from '@/selectors/pregnancySummary';
+import { RADII } from '@/theme/metrics';
 
 import { PregnancyFoals } from '../shared/PregnancyFoals';
+import { Wallpaper } from '../shared/Wallpaper';
 import { type MareScreenProps, withMare } from '../shared/withMare';
 
 function Offspring({ mare }: MareScreenProps<'Offspring'>): ReactNode {
@@ -19,6 +22,13 @@ function Offspring({ mare }: MareScreenProps<'Offspring'>): ReactNode {
 
   return (
     <Screen title={t('foals.offspring')} subtitle={mare.name}>
+      {liveBirths.length > 0 && (
+        <Wallpaper
+          choice={{ wallpaperId: mare.wallpaperId }}
+          figure="mareAndFoal"
+          style={styles.scene}
+        />
+      )}
       {liveBirths.map((pregnancy) => (
         <Column key={pregnancy.id} gap="sm">
           <SectionLabel title={formatOutcome(translator, pregnancy)} />
@@ -41,3 +51,7 @@ function Offspring({ mare }: MareScreenProps<'Offspring'>): ReactNode {
 }
 
 export const OffspringScreen = withMare(Offspring);
+
+const styles = StyleSheet.create({
+  scene: { aspectRatio: 2.4, borderRadius: RADII.card, overflow: 'hidden' },
+});
