@@ -6,8 +6,9 @@ const TRANSITION_DURATION_MS = 350;
 /** These outlast the screen that caused them and would cover the next one. */
 const TRANSIENT_OVERLAY_SELECTOR = '.system-banner, [data-testid=success-toast]';
 
-/** Runs in the page. Returns how many points of content the visible scroll views hide. */
+/** Runs in the page. Returns how many points of content scroll views hide; 0 under a dialog. */
 function measureHiddenHeight() {
+  if (document.querySelector('dialog, [role=dialog]')) return 0;
   const hiddenHeights = [...document.querySelectorAll('div')]
     .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
     .filter((element) => !element.closest('[aria-hidden="true"]'))

@@ -27,7 +27,7 @@ export function Touchable({ label, onPress, style, ...pressableProps }: Touchabl
         styles.target,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
     />
   );
