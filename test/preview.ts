@@ -22,7 +22,7 @@ function createPreview(page: Page, language: Language, projectName: string) {
   const getControl = (text: string, role: Role = 'button') =>
     page.getByRole(role, { name: createNamePattern(text) }).last();
   const pressText = (text: string, role?: Role) => getControl(text, role).click();
-  const press = (key: TranslationKey, role?: Role) => pressText(t(key), role);
+  const pressControl = (key: TranslationKey, role?: Role) => pressText(t(key), role);
 
   /** Freezes `Date` at `localTime`, and tells the app that it has returned to the foreground. */
   async function setTime(localTime: string) {
@@ -33,11 +33,11 @@ function createPreview(page: Page, language: Language, projectName: string) {
   return {
     ...translator,
     getControl,
-    press,
+    pressControl,
     pressText,
     setTime,
 
-    async open({ now = DEFAULT_NOW, ...setup }: TestSetup = {}) {
+    async openApp({ now = DEFAULT_NOW, ...setup }: TestSetup = {}) {
       await page.clock.setFixedTime(toTimestamp(now));
       await seedPreview(page, language, setup);
     },
@@ -57,18 +57,19 @@ function createPreview(page: Page, language: Language, projectName: string) {
       ),
 
     openTab: (tab: 'Today' | 'Timeline' | 'Log' | 'Guides' | 'Mare') =>
-      press(`common.tabs.${tab}`, 'tab'),
+      pressControl(`common.tabs.${tab}`, 'tab'),
 
-    fill: (key: TranslationKey, text: string) => getControl(t(key), 'textbox').fill(text),
+    fillField: (key: TranslationKey, text: string) => getControl(t(key), 'textbox').fill(text),
 
     async pickDate(key: TranslationKey, date: string) {
-      await press(key);
+      await pressControl(key);
       await pressText(translator.formatMonth(date));
       await pressText(translator.formatDate(date));
     },
 
     /** Writes the whole scrollable screen to `dist/screenshots/<project>/<name>.png`. */
-    capture: (name: string) => captureScreen(page, `dist/screenshots/${projectName}/${name}.png`),
+    captureScreen: (name: string) =>
+      captureScreen(page, `dist/screenshots/${projectName}/${name}.png`),
   };
 }
 

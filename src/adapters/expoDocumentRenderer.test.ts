@@ -18,17 +18,17 @@ const PDF_URI = 'file:///cache/Print/1.pdf';
 
 describe('captureImage', () => {
   it('captures the view as a JPEG at its own size', async () => {
-    captureRef.mockResolvedValue('/tmp/1.jpg');
+    captureRef.mockResolvedValue('/cache/1.jpg');
 
     await expoDocumentRenderer.captureImage(17);
 
     expect(captureRef).toHaveBeenLastCalledWith(17, { format: 'jpg', quality: 0.95 });
   });
 
-  it.each(['/tmp/1.jpg', 'file:///tmp/1.jpg'])('returns a URI for %s', async (location) => {
+  it.each(['/cache/1.jpg', 'file:///cache/1.jpg'])('returns a URI for %s', async (location) => {
     captureRef.mockResolvedValue(location);
 
-    expect(await expoDocumentRenderer.captureImage(17)).toBe('file:///tmp/1.jpg');
+    expect(await expoDocumentRenderer.captureImage(17)).toBe('file:///cache/1.jpg');
   });
 });
 

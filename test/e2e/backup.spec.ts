@@ -10,7 +10,7 @@ import { test } from '../preview';
 
 async function downloadBackup(page, preview) {
   await preview.openTab('Mare');
-  await preview.press('mare.rows.backup');
+  await preview.pressControl('mare.rows.backup');
   const download = page.waitForEvent('download');
   await page.getByTestId('backup-export-button').click();
   return download;
@@ -23,7 +23,7 @@ async function restoreBackup(page, filePath) {
 }
 
 test('an export downloads a zip that is named after its time', async ({ page, preview }) => {
-  await preview.open({ mares: [buildMare()] });
+  await preview.openApp({ mares: [buildMare()] });
 
   const download = await downloadBackup(page, preview);
 
@@ -31,10 +31,10 @@ test('an export downloads a zip that is named after its time', async ({ page, pr
 });
 
 test('a fresh install imports a downloaded backup', async ({ page, preview }) => {
-  await preview.open({ mares: [buildMare({ breedingDate: '2026-08-01' })] });
+  await preview.openApp({ mares: [buildMare({ breedingDate: '2026-08-01' })] });
   const download = await downloadBackup(page, preview);
   const filePath = await download.path();
-  await preview.open();
+  await preview.openApp();
 
   await restoreBackup(page, filePath);
 
@@ -45,7 +45,7 @@ test('photos stay identical through an import, a reload and an export', async ({
   page,
   preview,
 }) => {
-  await preview.open();
+  await preview.openApp();
   await restoreBackup(page, getFixturePath('rezipped.zip'));
   await page.reload();
 

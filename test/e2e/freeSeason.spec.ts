@@ -11,7 +11,7 @@ test('a Czech owner on the free plan installs on day 250 and sees her foal born'
   const { pressText } = preview;
 
   await test.step('adds her mare', async () => {
-    await preview.open({ now: '2027-01-09T10:00' });
+    await preview.openApp({ now: '2027-01-09T10:00' });
     await pressText('Přidat první klisnu');
     await page.keyboard.type('Jiskra');
     await preview.pickDate('breedings.date', '2026-05-05');
@@ -71,7 +71,7 @@ test('a Czech owner on the free plan installs on day 250 and sees her foal born'
     for (const step of ['Vstání', 'Lůžko', 'Napití']) await pressText(`Hotovo: ${step}`);
     await pressText('Záznam o narození');
     await pressText('Klisnička', 'radio');
-    await preview.fill('foals.name', 'Jitřenka');
+    await preview.fillField('foals.name', 'Jitřenka');
     await pressText('Uložit');
     await pressText('Skrýt');
     await preview.restartAt('2027-04-09T10:00');

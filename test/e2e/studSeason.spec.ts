@@ -20,7 +20,7 @@ test('a stud with 8 mares goes through a season and moves to a new phone', async
   const { pressText, openTab } = preview;
 
   async function saveNewMare(name, breedingDate) {
-    await preview.fill('mare.name', name);
+    await preview.fillField('mare.name', name);
     await preview.pickDate('breedings.date', breedingDate);
     await pressText('Save');
   }
@@ -39,7 +39,7 @@ test('a stud with 8 mares goes through a season and moves to a new phone', async
     );
 
   await test.step('adds a mare, buys Lifetime for the second and adds six more', async () => {
-    await preview.open({ now: '2026-06-01T10:00' });
+    await preview.openApp({ now: '2026-06-01T10:00' });
     await pressText('Add your first mare');
     await saveNewMare('Bella', '2026-05-14');
     await pressText('Continue');
@@ -108,7 +108,7 @@ test('a stud with 8 mares goes through a season and moves to a new phone', async
     for (const step of ['Standing', 'Nursing', 'Placenta']) await pressText(`Done: ${step}`);
     await pressText('Birth record');
     await pressText('Colt', 'radio');
-    await preview.fill('foals.name', 'Lancelot');
+    await preview.fillField('foals.name', 'Lancelot');
     await pressText('Save');
     await pressText('Minimise');
 
@@ -124,7 +124,7 @@ test('a stud with 8 mares goes through a season and moves to a new phone', async
     await (await download).saveAs(backupPath);
     const expectedTitles = await preview.listNotificationTitles();
 
-    await preview.open({ now: '2027-04-16T03:55' });
+    await preview.openApp({ now: '2027-04-16T03:55' });
     page.once('filechooser', (chooser) => chooser.setFiles(backupPath));
     await page.getByTestId('backup-import-button').click();
     await page.getByTestId('backup-confirm-button').click();

@@ -48,7 +48,7 @@ test('a mostly vertical drag does not rotate the toy', async ({ page }) => {
 });
 
 test('the turn button rotates the toy to the next multiple of 45°', async ({ page, preview }) => {
-  await preview.press('growth.turntable.turnRight');
+  await preview.pressControl('growth.turntable.turnRight');
 
   await expect.poll(() => readFaceTransform(page)).toBe('matrix(1, 0, 0, 1, 0, 0)');
 });

@@ -10,31 +10,31 @@ const completedChecklistKeys = ['boosters', 'foalingSite', 'worming', 'straw', '
 
 test('every guide', async ({ preview }) => {
   const mare = buildMare({ vetPhone: '+420 601 234 567', pregnancy: { completedChecklistKeys } });
-  await preview.open({ mares: [mare], now: DAY_312 });
+  await preview.openApp({ mares: [mare], now: DAY_312 });
   await preview.openTab('Guides');
-  await preview.capture('guides');
+  await preview.captureScreen('guides');
   for (const guideKey of GUIDE_SECTIONS.flatMap((section) => section.guideKeys)) {
     await preview.pressText(getGuideHeading(preview.t, guideKey).title);
-    await preview.capture(`guide-${guideKey}`);
-    await preview.press('common.back');
+    await preview.captureScreen(`guide-${guideKey}`);
+    await preview.pressControl('common.back');
   }
 });
 
 test('size and the daily note on the free plan', async ({ preview }) => {
-  await preview.open({ mares: [buildMare()] });
-  await preview.capture('today-size');
-  await preview.press('growth.animals.hedgehog.size');
-  await preview.capture('growth-locked');
+  await preview.openApp({ mares: [buildMare()] });
+  await preview.captureScreen('today-size');
+  await preview.pressControl('growth.animals.hedgehog.size');
+  await preview.captureScreen('growth-locked');
 });
 
 test('every animal at four angles', async ({ preview, page }, { project }) => {
-  await preview.open({ mares: [buildMare()], tier: 'lifetime', now: '2026-10-30T10:00' });
-  await preview.capture('today-daily-note');
-  await preview.press('growth.animals.cat.size');
-  await preview.capture('growth');
+  await preview.openApp({ mares: [buildMare()], tier: 'lifetime', now: '2026-10-30T10:00' });
+  await preview.captureScreen('today-daily-note');
+  await preview.pressControl('growth.animals.cat.size');
+  await preview.captureScreen('growth');
 
   for (const angleDegrees of [0, 45, 90, 135, 180]) {
-    await preview.press('growth.turntable.turnRight');
+    await preview.pressControl('growth.turntable.turnRight');
     if (angleDegrees === 135) continue;
     for (const { month, animal } of GROWTH_STAGES) {
       await preview.pressText(preview.t('growth.month', { month }), 'radio');
@@ -46,30 +46,30 @@ test('every animal at four angles', async ({ preview, page }, { project }) => {
 
 test('guides after a loss', async ({ preview }) => {
   const pregnancy = { outcome: 'lost', endDate: '2026-08-21' } as const;
-  await preview.open({ mares: [buildMare({ pregnancy })] });
+  await preview.openApp({ mares: [buildMare({ pregnancy })] });
   await preview.openTab('Guides');
-  await preview.capture('guides-after-loss');
-  await preview.press('checklist.title');
-  await preview.capture('checklist-no-pregnancy');
+  await preview.captureScreen('guides-after-loss');
+  await preview.pressControl('checklist.title');
+  await preview.captureScreen('checklist-no-pregnancy');
 });
 
 test('the checklist of a read-only mare with a long name', async ({ preview }) => {
   const name = 'Generalissima Extracta of Willow Meadows';
-  await preview.open({
+  await preview.openApp({
     mares: [buildMare({ name, isArchived: true, pregnancy: { completedChecklistKeys } })],
   });
   await preview.openTab('Guides');
-  await preview.press('checklist.title');
-  await preview.capture('checklist-read-only');
+  await preview.pressControl('checklist.title');
+  await preview.captureScreen('checklist-read-only');
 });
 
 test('about and licences', async ({ preview }) => {
-  await preview.open({ mares: [buildMare()] });
+  await preview.openApp({ mares: [buildMare()] });
   await preview.openTab('Mare');
-  await preview.press('mare.rows.licences');
-  await preview.capture('licences');
-  await preview.press('licences.software.packages');
-  await preview.capture('packages');
+  await preview.pressControl('mare.rows.licences');
+  await preview.captureScreen('licences');
+  await preview.pressControl('licences.software.packages');
+  await preview.captureScreen('packages');
   await preview.pressText('@expo-google-fonts/inter');
-  await preview.capture('package-licence');
+  await preview.captureScreen('package-licence');
 });

@@ -25,33 +25,38 @@ test('the final weeks', async ({ preview }) => {
     note,
   });
   Object.assign(entries[8]!, { ph: 7, temperatureCelsius: 38.7, milk: 'yellowSticky' });
-  await preview.open({ mares: [mare], logs: buildLogs(mare, entries), tier: 'lifetime', now: NOW });
-  await preview.capture('today-window');
-  await preview.press('log.quickLog');
-  await preview.fill('log.fields.calciumPpm', '5000');
-  await preview.fill('log.fields.ph', '6,6');
-  await preview.fill('log.fields.temperatureCelsius', '100.4');
-  await preview.press('log.milkChoices.cloudy', 'radio');
-  await preview.capture('quick-log');
-  await preview.press('common.save');
-  await preview.capture('quick-log-errors');
-  await preview.press('common.close');
-  await preview.press('common.discard.confirm');
+  await preview.openApp({
+    mares: [mare],
+    logs: buildLogs(mare, entries),
+    tier: 'lifetime',
+    now: NOW,
+  });
+  await preview.captureScreen('today-window');
+  await preview.pressControl('log.quickLog');
+  await preview.fillField('log.fields.calciumPpm', '5000');
+  await preview.fillField('log.fields.ph', '6,6');
+  await preview.fillField('log.fields.temperatureCelsius', '100.4');
+  await preview.pressControl('log.milkChoices.cloudy', 'radio');
+  await preview.captureScreen('quick-log');
+  await preview.pressControl('common.save');
+  await preview.captureScreen('quick-log-errors');
+  await preview.pressControl('common.close');
+  await preview.pressControl('common.discard.confirm');
   await preview.openTab('Log');
-  await preview.capture('log');
+  await preview.captureScreen('log');
 });
 
 test('the log on the free plan', async ({ preview }) => {
-  await preview.open({ mares: [buildMare()], now: '2027-03-14T19:00' });
-  await preview.capture('today-final-weeks');
+  await preview.openApp({ mares: [buildMare()], now: '2027-03-14T19:00' });
+  await preview.captureScreen('today-final-weeks');
   await preview.openTab('Log');
-  await preview.capture('log-empty');
-  await preview.press('log.addFirst');
-  await preview.press('log.udderChoices.waxing', 'radio');
-  await preview.press('common.save');
-  await preview.capture('log-vet-prompt');
-  await preview.press('common.close');
-  await preview.capture('log-free');
+  await preview.captureScreen('log-empty');
+  await preview.pressControl('log.addFirst');
+  await preview.pressControl('log.udderChoices.waxing', 'radio');
+  await preview.pressControl('common.save');
+  await preview.captureScreen('log-vet-prompt');
+  await preview.pressControl('common.close');
+  await preview.captureScreen('log-free');
 });
 
 const CHART_CASES = {
@@ -67,13 +72,13 @@ const CHART_CASES = {
 
 for (const [name, entries] of Object.entries(CHART_CASES)) {
   test(`chart with ${name}`, async ({ preview }) => {
-    await preview.open({
+    await preview.openApp({
       mares: [mare],
       logs: buildLogs(mare, entries),
       tier: 'lifetime',
       now: NOW,
     });
     await preview.openTab('Log');
-    await preview.capture(`log-chart-${name}`);
+    await preview.captureScreen(`log-chart-${name}`);
   });
 }

@@ -5,41 +5,41 @@ const AFTER_BIRTH = '2027-04-20T10:00';
 
 async function openNames(preview, setup = {}) {
   const mare = buildMare({ pregnancy: { sire: 'Cassini' } });
-  await preview.open({ tier: 'lifetime', mares: [mare], ...setup });
+  await preview.openApp({ tier: 'lifetime', mares: [mare], ...setup });
   await preview.openTab('Mare');
-  await preview.press('mare.rows.foalNames');
+  await preview.pressControl('mare.rows.foalNames');
 }
 
 test('names on the free plan', async ({ preview }) => {
   await openNames(preview, { tier: 'free' });
-  await preview.capture('names-locked');
+  await preview.captureScreen('names-locked');
 });
 
 test('names before the birth', async ({ preview }) => {
   await openNames(preview);
-  await preview.capture('names-first-visit');
-  await preview.fill('names.prefix', 'Oak');
-  await preview.press('names.suggest');
-  await preview.capture('names-results');
+  await preview.captureScreen('names-first-visit');
+  await preview.fillField('names.prefix', 'Oak');
+  await preview.pressControl('names.suggest');
+  await preview.captureScreen('names-results');
   await preview.pressText('Oak Bonita');
-  await preview.capture('names-sheet-before-birth');
-  await preview.press('common.cancel');
-  await preview.press('names.results.more');
-  await preview.capture('names-exhausted');
+  await preview.captureScreen('names-sheet-before-birth');
+  await preview.pressControl('common.cancel');
+  await preview.pressControl('names.results.more');
+  await preview.captureScreen('names-exhausted');
 });
 
 test('names with invalid input and no sire', async ({ preview }) => {
   await openNames(preview, { mares: [buildMare()] });
-  await preview.fill('names.prefix', 'Willowbrook Meadows Stud');
-  await preview.press('foals.sire', 'radio');
-  await preview.press('names.suggest');
-  await preview.capture('names-errors');
+  await preview.fillField('names.prefix', 'Willowbrook Meadows Stud');
+  await preview.pressControl('foals.sire', 'radio');
+  await preview.pressControl('names.suggest');
+  await preview.captureScreen('names-errors');
 });
 
 test('names when none is valid', async ({ preview }) => {
   await openNames(preview, { settings: { studPrefix: 'Willow Meadows' } });
-  await preview.press('names.suggest');
-  await preview.capture('names-none-valid');
+  await preview.pressControl('names.suggest');
+  await preview.captureScreen('names-none-valid');
 });
 
 for (const [nameService, state] of [
@@ -48,8 +48,8 @@ for (const [nameService, state] of [
 ]) {
   test(`names with the service in mode ${nameService}`, async ({ preview }) => {
     await openNames(preview, { standIns: { nameService } });
-    await preview.press('names.suggest');
-    await preview.capture(`names-${state}`);
+    await preview.pressControl('names.suggest');
+    await preview.captureScreen(`names-${state}`);
   });
 }
 
@@ -65,11 +65,11 @@ test('names for twins, with a shortlist and long names', async ({ preview }) => 
     ],
     settings: { shortlistedNames: ['Chella Aurora', 'Chonita', 'Bianca of the Valley'] },
   });
-  await preview.capture('names-shortlist');
-  await preview.press('names.suggest');
-  await preview.capture('names-results-chosen');
+  await preview.captureScreen('names-shortlist');
+  await preview.pressControl('names.suggest');
+  await preview.captureScreen('names-results-chosen');
   await preview.pressText('Chonita');
-  await preview.capture('names-sheet-twins');
+  await preview.captureScreen('names-sheet-twins');
 });
 
 test('names for an archived mare', async ({ preview }) => {
@@ -83,8 +83,8 @@ test('names for an archived mare', async ({ preview }) => {
     mares: [mare],
     settings: { selectedMareId: mare.id },
   });
-  await preview.capture('names-archived');
-  await preview.press('names.suggest');
+  await preview.captureScreen('names-archived');
+  await preview.pressControl('names.suggest');
   await preview.pressText('Bonita');
-  await preview.capture('names-sheet-archived');
+  await preview.captureScreen('names-sheet-archived');
 });

@@ -2,18 +2,18 @@ import { buildMare, buildReminder, toTimestamp } from '../builders';
 import { test } from '../preview';
 
 test('reminders', async ({ preview }) => {
-  await preview.open({ mares: [buildMare()] });
-  await preview.press('calendar.views.reminders');
-  await preview.capture('reminders-empty');
-  await preview.press('calendar.views.calendar', 'tab');
-  await preview.capture('calendar-locked');
-  await preview.press('calendar.views.reminders', 'tab');
-  await preview.press('reminders.add');
-  await preview.press('common.save');
-  await preview.capture('reminder-form');
-  await preview.press('common.close');
-  await preview.press('notifications.title');
-  await preview.capture('notification-settings');
+  await preview.openApp({ mares: [buildMare()] });
+  await preview.pressControl('calendar.views.reminders');
+  await preview.captureScreen('reminders-empty');
+  await preview.pressControl('calendar.views.calendar', 'tab');
+  await preview.captureScreen('calendar-locked');
+  await preview.pressControl('calendar.views.reminders', 'tab');
+  await preview.pressControl('reminders.add');
+  await preview.pressControl('common.save');
+  await preview.captureScreen('reminder-form');
+  await preview.pressControl('common.close');
+  await preview.pressControl('notifications.title');
+  await preview.captureScreen('notification-settings');
 });
 
 test('blocked notifications and the calendar', async ({ preview }) => {
@@ -29,18 +29,18 @@ test('blocked notifications and the calendar', async ({ preview }) => {
     }),
     buildReminder({ title: t('reminders.presets.vet'), firstAt }),
   ];
-  await preview.open({
+  await preview.openApp({
     mares: [buildMare({ reminders }), buildMare({ name: 'Jiskra', breedingDate: '2026-05-05' })],
     tier: 'lifetime',
     now: '2027-03-02T10:00',
     standIns: { notificationPermission: 'blocked' },
   });
-  await preview.capture('today-notifications-blocked');
+  await preview.captureScreen('today-notifications-blocked');
   await preview.pressText('Jiskra');
   await preview.pressText('Bella');
-  await preview.press('calendar.views.reminders');
-  await preview.capture('reminders');
-  await preview.press('calendar.views.calendar', 'tab');
+  await preview.pressControl('calendar.views.reminders');
+  await preview.captureScreen('reminders');
+  await preview.pressControl('calendar.views.calendar', 'tab');
   await preview.pressText(preview.formatDate('2027-03-29'));
-  await preview.capture('calendar');
+  await preview.captureScreen('calendar');
 });

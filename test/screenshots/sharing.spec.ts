@@ -26,34 +26,34 @@ const VET = { vetName: 'MVDr. Nováková', vetPhone: '+420 601 234 567' };
 function createSharingDriver(page: Page, preview: Preview, outputDirectory: string) {
   async function downloadFile(buttonKey: TranslationKey) {
     const download = page.waitForEvent('download', { timeout: 90_000 });
-    await preview.press(buttonKey);
+    await preview.pressControl(buttonKey);
     return download;
   }
 
   return {
     async openShareScreen(mare: Mare, setup: TestSetup) {
-      await preview.open({ mares: [mare], tier: 'lifetime', ...setup });
+      await preview.openApp({ mares: [mare], tier: 'lifetime', ...setup });
       await generatePhotoFiles(page, mare);
       await preview.openTab('Mare');
-      await preview.press('mare.rows.share');
+      await preview.pressControl('mare.rows.share');
     },
 
     async captureCard(kind: 'dayCount' | 'announcement' | 'certificate', name: string) {
-      await preview.press(`documents.titles.${kind}`);
-      await preview.capture(name);
+      await preview.pressControl(`documents.titles.${kind}`);
+      await preview.captureScreen(name);
       await (await downloadFile('sharing.shareImage')).saveAs(`${outputDirectory}/${name}.jpg`);
-      await preview.press('common.back');
+      await preview.pressControl('common.back');
     },
 
     async capturePdf(kind: 'pregnancyRecord' | 'album', name: string) {
-      await preview.press(`documents.titles.${kind}`);
-      await preview.capture(name);
+      await preview.pressControl(`documents.titles.${kind}`);
+      await preview.captureScreen(name);
       const htmlPath = await (await downloadFile('sharing.sharePdf')).path();
       const printPage = await page.context().newPage();
       await printPage.setContent(await readFile(htmlPath, 'utf8'));
       await printPage.pdf({ path: `${outputDirectory}/${name}.pdf`, preferCSSPageSize: true });
       await printPage.close();
-      await preview.press('common.back');
+      await preview.pressControl('common.back');
     },
   };
 }
@@ -66,15 +66,15 @@ const test = previewTest.extend<{ sharing: ReturnType<typeof createSharingDriver
 test('a mare in foal', async ({ preview, sharing }) => {
   const mare = buildMare({ ...VET, pregnancy: { sire: 'Cassini' } });
   await sharing.openShareScreen(mare, { now: DAY_331, logs: buildLogs(mare, buildLongLog(10)) });
-  await preview.capture('share');
+  await preview.captureScreen('share');
   await sharing.captureCard('dayCount', 'card-day');
   await sharing.capturePdf('pregnancyRecord', 'record');
   await sharing.capturePdf('album', 'album-empty');
-  await preview.press('common.back');
+  await preview.pressControl('common.back');
   await preview.openTab('Today');
-  await preview.capture('watch-team-today');
+  await preview.captureScreen('watch-team-today');
   await preview.openTab('Log');
-  await preview.capture('watch-team-log');
+  await preview.captureScreen('watch-team-log');
 });
 
 test('a name that is markup, with one photo', async ({ sharing }) => {
@@ -113,7 +113,7 @@ test('a foal, with 40 photos and 300 log entries', async ({ preview, sharing }) 
     now: AFTER_BIRTH,
     logs: buildLogs(mare, buildLongLog(300, note)),
   });
-  await preview.capture('share-foal');
+  await preview.captureScreen('share-foal');
   await sharing.captureCard('announcement', 'card-birth-photo');
   await sharing.captureCard('certificate', 'certificate-photo');
   await sharing.capturePdf('pregnancyRecord', 'record-full');
@@ -151,26 +151,26 @@ test('the longest texts', async ({ sharing }) => {
 });
 
 test('an album in two parts', async ({ preview }) => {
-  await preview.open({
+  await preview.openApp({
     mares: [buildMare({ pregnancy: { photos: buildPhotos(61) } })],
     tier: 'lifetime',
     now: DAY_331,
   });
   await preview.openTab('Mare');
-  await preview.press('mare.rows.share');
-  await preview.press('documents.titles.album');
-  await preview.capture('album-parts');
+  await preview.pressControl('mare.rows.share');
+  await preview.pressControl('documents.titles.album');
+  await preview.captureScreen('album-parts');
 });
 
 test('sharing on the free plan', async ({ preview, sharing }) => {
   await sharing.openShareScreen(buildMare(), { tier: 'free' });
-  await preview.capture('share-free');
-  await preview.press('documents.titles.pregnancyRecord');
-  await preview.capture('record-locked');
+  await preview.captureScreen('share-free');
+  await preview.pressControl('documents.titles.pregnancyRecord');
+  await preview.captureScreen('record-locked');
 });
 
 test('sharing after a stillbirth', async ({ preview, sharing }) => {
   const pregnancy = buildFoaledPregnancy({ outcome: 'stillborn' });
   await sharing.openShareScreen(buildMare({ pregnancies: [pregnancy] }), { now: AFTER_BIRTH });
-  await preview.capture('share-stillborn');
+  await preview.captureScreen('share-stillborn');
 });
