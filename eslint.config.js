@@ -111,7 +111,6 @@ module.exports = defineConfig([
         ...[
           'date-fns',
           'date-fns/locale',
-          '@expo/vector-icons',
           '@expo-google-fonts/inter',
           '@expo-google-fonts/lora',
           'react-native-calendars',

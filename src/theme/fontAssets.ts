@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Lora_600SemiBold } from '@expo-google-fonts/lora/600SemiBold';
@@ -10,5 +9,4 @@ export const FONT_ASSETS: Record<string, FontSource> = {
   [FONT_FAMILIES.regular]: Inter_400Regular,
   [FONT_FAMILIES.semibold]: Inter_600SemiBold,
   [FONT_FAMILIES.heading]: Lora_600SemiBold,
-  ...MaterialCommunityIcons.font,
 };
