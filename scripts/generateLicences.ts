@@ -3,7 +3,12 @@ import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { buildLicenceIndex, getPackageDirectory, type PackageMetadata } from './licenceIndex';
+import {
+  buildLicenceIndex,
+  getPackageDirectory,
+  isLicenceFile,
+  type PackageMetadata,
+} from './licenceIndex';
 import appManifest from '../package.json';
 
 const OUTPUT_PATH = 'src/screens/licences/packageLicences.json';
@@ -49,7 +54,7 @@ function listNativeModuleDirectories(platform: string): string[] {
 
 function readPackageMetadata(directory: string): PackageMetadata {
   const licenceText = readdirSync(directory)
-    .filter((fileName) => /^(licen[cs]e|notice)/i.test(fileName))
+    .filter(isLicenceFile)
     .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'))
     .join('\n\n')
     .replace(GPL_SECTION_PATTERN, '');

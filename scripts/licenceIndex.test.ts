@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import packageLicences from '@/screens/licences/packageLicences.json';
 
-import { buildLicenceIndex, getPackageDirectory } from './licenceIndex';
+import { buildLicenceIndex, getPackageDirectory, isLicenceFile } from './licenceIndex';
 import lockFile from '../package-lock.json';
 import appManifest from '../package.json';
 
@@ -16,6 +16,16 @@ function buildMetadata(overrides = {}) {
     ...overrides,
   };
 }
+
+describe('isLicenceFile', () => {
+  it.each(['LICENSE', 'LICENSE_FONT', 'licence.md', 'NOTICE.txt'])('accepts %s', (fileName) => {
+    expect(isLicenceFile(fileName)).toBe(true);
+  });
+
+  it.each(['license.js', 'notice-board.d.ts'])('rejects the module %s', (fileName) => {
+    expect(isLicenceFile(fileName)).toBe(false);
+  });
+});
 
 describe('getPackageDirectory', () => {
   it.each([

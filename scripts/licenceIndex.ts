@@ -27,6 +27,10 @@ export function getPackageDirectory(sourcePath: string): string | undefined {
   return /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/.exec(sourcePath)?.[0];
 }
 
+export function isLicenceFile(fileName: string): boolean {
+  return /^(licen[cs]e|notice)[\w-]*(\.(md|markdown|txt))?$/i.test(fileName);
+}
+
 function getProjectUrl({ name, repository, homepage }: PackageMetadata): string {
   const repositoryUrl = typeof repository === 'object' ? repository.url : repository;
   const gitHubPath = repositoryUrl?.match(/(?:^|^github:|github\.com[:/])([\w-]+\/[\w.-]+)/)?.[1];
