@@ -177,3 +177,12 @@ test('unreadable data', async ({ preview, page }) => {
   await preview.getControl(preview.t('common.retry')).waitFor();
   await preview.captureScreen('recovery');
 });
+
+test('an error during rendering', async ({ preview, page }) => {
+  await preview.openApp({ mares: [buildMare({ vetPhone: '601 234 567' })] });
+  // The switcher normalises the mares' names while it renders.
+  await page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'));
+  await preview.pressText('Bella');
+  await preview.getControl(preview.t('common.retry')).waitFor();
+  await preview.captureScreen('crash');
+});
