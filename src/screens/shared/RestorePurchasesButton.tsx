@@ -1,23 +1,16 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 
 import { restorePurchases } from '@/actions/billing';
 import { Button } from '@/components/Button';
-import { useRunAction } from '@/hooks/useRunAction';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useTranslation } from '@/i18n/TranslationContext';
 
 export function RestorePurchasesButton(): ReactNode {
   const { t } = useTranslation();
-  const runAction = useRunAction();
-  const [isRestoring, setIsRestoring] = useState(false);
-
-  async function runRestore(): Promise<void> {
-    setIsRestoring(true);
-    await runAction(restorePurchases, {
-      successMessage: t('plans.restore.done'),
-      failureKey: 'plans.restore.failed',
-    });
-    setIsRestoring(false);
-  }
+  const { isBusy, runExclusiveAction } = useExclusiveAction({
+    successMessage: t('plans.restore.done'),
+    failureKey: 'plans.restore.failed',
+  });
 
   return (
     <Button
@@ -25,8 +18,8 @@ export function RestorePurchasesButton(): ReactNode {
       size="small"
       isFlexible
       label={t('plans.restore.title')}
-      isBusy={isRestoring}
-      onPress={runRestore}
+      isBusy={isBusy}
+      onPress={() => runExclusiveAction(restorePurchases)}
     />
   );
 }

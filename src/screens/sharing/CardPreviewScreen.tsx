@@ -8,6 +8,7 @@ import { Column } from '@/components/Layout';
 import { MeasuredWidth } from '@/components/MeasuredWidth';
 import { Screen } from '@/components/Screen';
 import { useIsPremium } from '@/hooks/useAppState';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useToday } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { findById } from '@/models/collections';
@@ -15,7 +16,6 @@ import { getPregnancy } from '@/models/mare';
 import { listShareCards } from '@/selectors/keepsakes';
 
 import { getCardPhoto, ShareCardView } from './cards/ShareCardView';
-import { useShareAction } from './useShareAction';
 import { LockedState } from '../shared/LockedState';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { type MareScreenProps, withMare } from '../shared/withMare';
@@ -23,7 +23,7 @@ import { type MareScreenProps, withMare } from '../shared/withMare';
 function CardPreview({ mare, params }: MareScreenProps<'CardPreview'>): ReactNode {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
-  const { isBusy, runShareAction } = useShareAction('sharing.errors.image');
+  const { isBusy, runExclusiveAction } = useExclusiveAction({ failureKey: 'sharing.errors.image' });
   const captureRef = useRef<View>(null);
   const [isPhotoSettled, setIsPhotoSettled] = useState(false);
   const pregnancy = getPregnancy(mare, params.pregnancyId);
@@ -41,7 +41,7 @@ function CardPreview({ mare, params }: MareScreenProps<'CardPreview'>): ReactNod
 
   const shareImage = async (): Promise<void> => {
     const view = captureRef.current;
-    if (view) await runShareAction((context) => shareCardImage(context, mare.id, card, view));
+    if (view) await runExclusiveAction((context) => shareCardImage(context, mare.id, card, view));
   };
   const hasPhoto = getCardPhoto(mare, card) !== undefined;
   const shareButton = (

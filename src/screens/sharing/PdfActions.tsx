@@ -6,9 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useTranslation } from '@/i18n/TranslationContext';
-
-import { useShareAction } from './useShareAction';
 
 const BUTTONS = [
   { destination: 'printer', variant: 'soft', icon: 'printer-outline', labelKey: 'sharing.print' },
@@ -24,12 +23,12 @@ const BUTTONS = [
 export function PdfActions({ createPdf }: { readonly createPdf: PdfFactory }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isBusy, runShareAction } = useShareAction('sharing.errors.pdf');
+  const { isBusy, runExclusiveAction } = useExclusiveAction({ failureKey: 'sharing.errors.pdf' });
   const [activeDestination, setActiveDestination] = useState<PdfDestination>();
   const [photoFraction, setPhotoFraction] = useState<number>();
 
   function exportPdf(destination: PdfDestination): Promise<void> {
-    return runShareAction(async (context) => {
+    return runExclusiveAction(async (context) => {
       setActiveDestination(destination);
       const uri = await createPdf(context, setPhotoFraction).finally(() =>
         setPhotoFraction(undefined),
