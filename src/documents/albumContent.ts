@@ -3,8 +3,9 @@ import type { Translator } from '@/i18n/translator';
 import type { Mare } from '@/models/mare';
 import type { StoredImage } from '@/models/photos';
 import { getLastBreedingDate, getPregnancyDay, type Pregnancy } from '@/models/pregnancy';
-import { type LabelledValue, listFoalDetails, listFoalingTimes } from '@/selectors/foalingText';
+import { listFoalDetails, listFoalingTimes } from '@/selectors/foalingText';
 import { listLiveFoals } from '@/selectors/keepsakes';
+import type { LabelledValue } from '@/selectors/labelledValues';
 import { getPhotoCaption, listPhotos } from '@/selectors/photos';
 import { formatPregnancyTitle } from '@/selectors/pregnancySummary';
 

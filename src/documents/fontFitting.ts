@@ -1,4 +1,4 @@
-import { countCharacters } from '@/models/fields';
+import { countCharacters } from '@/models/textLength';
 
 /** Shrinks text beyond `fullSizeLength` characters, so that it covers about the same area. */
 export function fitFontSize(text: string, maxFontSize: number, fullSizeLength: number): number {

@@ -1,5 +1,5 @@
 import type { Language } from '@/models/settings';
-import type { LabelledValue } from '@/selectors/foalingText';
+import type { LabelledValue } from '@/selectors/labelledValues';
 import { LIGHT_COLORS as colors } from '@/theme/colors';
 
 import { buildMarkup, type Markup } from './markup';

@@ -1,16 +1,7 @@
 import type { Translator } from '@/i18n/translator';
 import { calculateFoalingWindow } from '@/models/gestation';
 import { getEarlyBreedingDate, getLastBreedingDate, type Pregnancy } from '@/models/pregnancy';
-import type { LabelledValue } from '@/selectors/foalingText';
-
-interface OptionalFact {
-  readonly label: string;
-  readonly value: string | false | undefined;
-}
-
-export function omitEmptyFacts(facts: readonly OptionalFact[]): LabelledValue[] {
-  return facts.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
-}
+import { type LabelledValue, omitEmptyFacts } from '@/selectors/labelledValues';
 
 /** Lists the last breeding and, unless the pregnancy ended without a birth, its window. */
 export function listWindowFacts(

@@ -6,13 +6,14 @@ import type { Mare } from '@/models/mare';
 import { CALCIUM_THRESHOLD_PPM, isMilkTestUnreliable } from '@/models/milkCalcium';
 import { getGestationLength, getPregnancyDay, type Pregnancy } from '@/models/pregnancy';
 import type { Settings } from '@/models/settings';
-import { type LabelledValue, listFoalDetails, listFoalingTimes } from '@/selectors/foalingText';
+import { listFoalDetails, listFoalingTimes } from '@/selectors/foalingText';
+import { type LabelledValue, omitEmptyFacts } from '@/selectors/labelledValues';
 import { getFoalName } from '@/selectors/offspring';
 import { formatOutcome, formatRisks } from '@/selectors/pregnancySummary';
 
 import { buildCalciumChartSvg } from './drawings';
 import type { Markup } from './markup';
-import { listWindowFacts, omitEmptyFacts } from './pregnancyFacts';
+import { listWindowFacts } from './pregnancyFacts';
 import {
   buildBreedingTable,
   buildEventTable,
@@ -49,7 +50,6 @@ function listSummaryFacts(
   const { t } = translator;
   const day = pregnancy.outcome === 'ongoing' ? getPregnancyDay(pregnancy, today) : undefined;
   const length = pregnancy.outcome === 'notInFoal' ? undefined : getGestationLength(pregnancy);
-  const risks = joinDetails(formatRisks(translator, pregnancy), pregnancy.riskNote);
   return omitEmptyFacts([
     { label: t('documents.record.mare'), value: mare.name },
     { label: t('pregnancy.sire'), value: pregnancy.sire ?? t('common.notRecorded') },
@@ -66,7 +66,7 @@ function listSummaryFacts(
       value: length !== undefined && t('common.dayCount', { count: length }),
     },
     { label: t('vet.title'), value: [mare.vetName, mare.vetPhone].filter(Boolean).join('\n') },
-    { label: t('pregnancy.risksTitle'), value: risks || t('pregnancy.noRisks') },
+    { label: t('pregnancy.risksTitle'), value: formatRisks(translator, pregnancy) },
   ]);
 }
 

@@ -2,6 +2,8 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
+import { isWithinLength } from './textLength';
+
 export const MAX_NAME_LENGTH = 40;
 export const MAX_SHORT_TEXT_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 500;
@@ -10,15 +12,6 @@ export const MAX_NOTE_LENGTH = 500;
 const MAX_TIMESTAMP = 7_258_118_400_000;
 
 export type CreateId = () => string;
-
-/** Counts Unicode code points, so that a surrogate pair is one character. */
-export function countCharacters(text: string): number {
-  return Array.from(text).length;
-}
-
-export function isWithinLength(text: string, maxLength: number): boolean {
-  return text.length <= maxLength || countCharacters(text) <= maxLength;
-}
 
 function createTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(

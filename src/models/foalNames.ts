@@ -1,7 +1,9 @@
 // The studbook rules and the wire format of name suggestions. The server imports this file too.
 import * as v from 'valibot';
 
-/** By breed type. The stud prefix and every space count. */
+import { countCharacters } from './textLength';
+
+/** By breed type. The stud prefix and every space count, and the Czech letter Ch counts as two. */
 export const MAX_FOAL_NAME_LENGTHS = { standard: 18, american: 20 } as const;
 export const INITIAL_SOURCES = ['dam', 'sire'] as const;
 
@@ -16,11 +18,6 @@ export function normalizeName(text: string): string {
     .replace(/[’‘ʼ´`]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
-}
-
-/** Counts code points, so the Czech letter Ch is two characters. */
-export function getNameLength(name: string): number {
-  return Array.from(name).length;
 }
 
 /** Names that have the same key are duplicates. */
@@ -68,7 +65,7 @@ export function removePrefix(name: string, prefix: string): string {
 }
 
 export function getMaxGivenNameLength(prefix: string, maxLength: number): number {
-  return maxLength - getNameLength(addPrefix('', prefix));
+  return maxLength - countCharacters(addPrefix('', prefix));
 }
 
 const CHARACTERS_MESSAGE = 'Expected letters, spaces and apostrophes only';
@@ -115,7 +112,7 @@ export const nameReportSchema = v.object({
     normalizedNameSchema,
     v.check(hasValidCharacters, CHARACTERS_MESSAGE),
     v.check(
-      (name) => getNameLength(name) <= MAX_FOAL_NAME_LENGTHS.american,
+      (name) => countCharacters(name) <= MAX_FOAL_NAME_LENGTHS.american,
       `Expected at most ${MAX_FOAL_NAME_LENGTHS.american} characters`,
     ),
   ),
@@ -135,7 +132,7 @@ type NameRules = Pick<NameRequest, 'prefix' | 'initialLetter' | 'maxLength'>;
 function isValidName(name: string, { prefix, initialLetter, maxLength }: NameRules): boolean {
   const hasChInsteadOfC = initialLetter === 'C' && getInitial(removePrefix(name, prefix)) === 'Ch';
   return (
-    getNameLength(name) <= maxLength &&
+    countCharacters(name) <= maxLength &&
     hasValidCharacters(name) &&
     name.startsWith(addPrefix(initialLetter, prefix)) &&
     !hasChInsteadOfC

@@ -6,12 +6,8 @@ import type { FoalingSession } from '@/models/foaling';
 import type { Mare } from '@/models/mare';
 import { getGestationLength } from '@/models/pregnancy';
 
+import { type LabelledValue, omitEmptyFacts } from './labelledValues';
 import type { Offspring } from './offspring';
-
-export interface LabelledValue {
-  readonly label: string;
-  readonly value: string;
-}
 
 /** Lists the recorded times of `session`. A newborn step also gives its time after the birth. */
 export function listFoalingTimes(
@@ -37,7 +33,7 @@ export function listFoalDetails(
   { foal, pregnancy }: Offspring,
 ): LabelledValue[] {
   const gestationLength = getGestationLength(pregnancy);
-  const details = [
+  return omitEmptyFacts([
     { label: t('foals.sex'), value: t(`foals.sexes.${foal.sex}`) },
     { label: t('foaling.times.fields.bornAt'), value: formatDateTime(foal.bornAt) },
     { label: t('foals.colour'), value: foal.colour },
@@ -46,9 +42,8 @@ export function listFoalDetails(
     { label: t('foals.sire'), value: pregnancy.sire },
     {
       label: t('pregnancy.gestationLength'),
-      value: gestationLength && t('common.dayCount', { count: gestationLength }),
+      value: gestationLength ? t('common.dayCount', { count: gestationLength }) : undefined,
     },
     { label: t('common.note'), value: foal.note },
-  ];
-  return details.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
+  ]);
 }

@@ -29,9 +29,10 @@ export function formatOutcome({ t, formatDate }: Translator, pregnancy: Pregnanc
   );
 }
 
-/** `Twins, Placentitis`, or an empty string without risks. */
+/** `Twins, Placentitis`, followed by `riskNote`; without either, the text for no risks. */
 export function formatRisks({ t }: Translator, pregnancy: Pregnancy): string {
-  return pregnancy.risks.map((risk) => t(`pregnancy.risks.${risk}`)).join(', ');
+  const riskNames = pregnancy.risks.map((risk) => t(`pregnancy.risks.${risk}`)).join(', ');
+  return joinDetails(riskNames, pregnancy.riskNote) || t('pregnancy.noRisks');
 }
 
 /** Describes the current pregnancy of `mare` in one line. */

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Translate } from '@/i18n/translator';
-import { countCharacters, isWithinLength } from '@/models/fields';
+import { countCharacters, isWithinLength } from '@/models/textLength';
 
 function createTrimmedTextSchema(t: Translate, maxLength: number): v.GenericSchema<string> {
   return v.pipe(

@@ -43,10 +43,7 @@ export function PregnancyRows({ mare }: { readonly mare: Mare }): ReactNode {
           icon="alert-circle-outline"
           tone={pregnancy.risks.length > 0 ? 'danger' : 'primary'}
           title={t('pregnancy.risksTitle')}
-          detail={
-            joinDetails(formatRisks(translator, pregnancy), pregnancy.riskNote) ||
-            t('pregnancy.noRisks')
-          }
+          detail={formatRisks(translator, pregnancy)}
           onPress={isEditable ? () => navigation.navigate('Risks', params) : undefined}
         />
         {isEditable && getOngoingBreedingDate(mare) !== undefined && (

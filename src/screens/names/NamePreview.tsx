@@ -6,13 +6,9 @@ import { Landscape } from '@/components/art/Landscape';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { useTranslation } from '@/i18n/TranslationContext';
-import {
-  addPrefix,
-  getMaxPrefixLength,
-  getNameLength,
-  MAX_FOAL_NAME_LENGTHS,
-} from '@/models/foalNames';
+import { addPrefix, getMaxPrefixLength, MAX_FOAL_NAME_LENGTHS } from '@/models/foalNames';
 import type { Mare } from '@/models/mare';
+import { countCharacters } from '@/models/textLength';
 import { getLandscapePalette } from '@/theme/landscapes';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
@@ -28,8 +24,8 @@ export function NamePreview({ mare, prefix, initialLetter }: NamePreviewProps): 
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const maxLength = MAX_FOAL_NAME_LENGTHS[mare.breedType];
-  const usedLength = getNameLength(addPrefix(initialLetter, prefix));
-  const isPrefixTooLong = getNameLength(prefix) > getMaxPrefixLength(maxLength);
+  const usedLength = countCharacters(addPrefix(initialLetter, prefix));
+  const isPrefixTooLong = countCharacters(prefix) > getMaxPrefixLength(maxLength);
   const usedColor = isPrefixTooLong ? colors.danger : colors.primary;
 
   return (

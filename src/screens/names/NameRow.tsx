@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { useAppState } from '@/hooks/useAppState';
 import { type BoundAction, useRunAction } from '@/hooks/useRunAction';
 import { useTranslation } from '@/i18n/TranslationContext';
-import { getNameLength } from '@/models/foalNames';
+import { countCharacters } from '@/models/textLength';
 import { SPACING } from '@/theme/metrics';
 
 import type { NamingSubject } from './namingSubject';
@@ -29,7 +29,7 @@ export function NameRow({ name, subject, onSelect, onReport }: NameRowProps): Re
   const isShortlisted = useAppState((state) => state.settings.shortlistedNames.includes(name));
   const { pregnancy, maxLength } = subject;
   const isChosen = pregnancy.foals.some((foal) => foal.name === name);
-  const length = getNameLength(name);
+  const length = countCharacters(name);
   // A name that was shortlisted for an American breed can exceed another mare's limit.
   const isTooLong = length > maxLength;
   const lengthText = t(isTooLong ? 'names.excessLength' : 'names.length', { length, maxLength });

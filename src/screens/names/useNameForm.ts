@@ -9,7 +9,6 @@ import type { Translate } from '@/i18n/translator';
 import {
   getInitial,
   getMaxPrefixLength,
-  getNameLength,
   INITIAL_SOURCES,
   isValidInitial,
   isValidPrefix,
@@ -18,6 +17,7 @@ import {
   normalizeName,
 } from '@/models/foalNames';
 import { FOAL_SEXES } from '@/models/foals';
+import { countCharacters } from '@/models/textLength';
 
 import type { NamingSubject } from './namingSubject';
 
@@ -31,7 +31,7 @@ function createNameFormSchema(t: Translate, maxLength: number): v.GenericSchema<
       v.transform(normalizeName),
       v.check(isValidPrefix, t('names.errors.prefixCharacters')),
       v.check(
-        (prefix) => getNameLength(prefix) <= maxPrefixLength,
+        (prefix) => countCharacters(prefix) <= maxPrefixLength,
         t('names.errors.prefixLength', { maxPrefixLength }),
       ),
     ),

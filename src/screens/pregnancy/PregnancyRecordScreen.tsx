@@ -22,7 +22,6 @@ function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): 
   const { t, formatDate } = translator;
   const pregnancy = getPregnancy(mare, params.pregnancyId);
   const gestationLength = getGestationLength(pregnancy);
-  const risks = joinDetails(formatRisks(translator, pregnancy), pregnancy.riskNote);
   const doneEvents = scheduleEvents(pregnancy).filter((event) => event.doneDate);
 
   return (
@@ -39,7 +38,7 @@ function PregnancyRecord({ mare, params }: MareScreenProps<'PregnancyRecord'>): 
           />
         )}
         <ValueRow label={t('pregnancy.sire')} value={pregnancy.sire ?? t('common.notRecorded')} />
-        <ValueRow label={t('pregnancy.risksTitle')} value={risks || t('pregnancy.noRisks')} />
+        <ValueRow label={t('pregnancy.risksTitle')} value={formatRisks(translator, pregnancy)} />
       </RowGroup>
       <PregnancyFoals mare={mare} pregnancy={pregnancy} />
       {pregnancy.breedings.length > 0 && (

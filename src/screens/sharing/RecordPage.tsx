@@ -7,7 +7,7 @@ import { isWideFact } from '@/documents/page';
 import { buildRecordContent, type RecordInput } from '@/documents/recordContent';
 import type { RecordTable } from '@/documents/recordTables';
 import { useTranslation } from '@/i18n/TranslationContext';
-import type { LabelledValue } from '@/selectors/foalingText';
+import type { LabelledValue } from '@/selectors/labelledValues';
 import { LIGHT_COLORS } from '@/theme/colors';
 import { LIGHT_THEME, ThemeContext } from '@/theme/ThemeContext';
 

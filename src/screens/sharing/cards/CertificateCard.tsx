@@ -5,12 +5,12 @@ import { Circle, Polygon, Svg } from 'react-native-svg';
 import { Horses } from '@/components/art/Horses';
 import { Landscape } from '@/components/art/Landscape';
 import { fitFontSize } from '@/documents/fontFitting';
-import { omitEmptyFacts } from '@/documents/pregnancyFacts';
 import { joinDetails } from '@/i18n/text';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { toIsoDate } from '@/models/dates';
 import type { Foal } from '@/models/foals';
 import { getGestationLength } from '@/models/pregnancy';
+import { omitEmptyFacts } from '@/selectors/labelledValues';
 import { LIGHT_COLORS } from '@/theme/colors';
 import { getLandscapePalette } from '@/theme/landscapes';
 

@@ -5,7 +5,7 @@ import { fitFontSize } from '@/documents/fontFitting';
 import { useTranslation } from '@/i18n/TranslationContext';
 import type { Mare } from '@/models/mare';
 import type { Pregnancy } from '@/models/pregnancy';
-import type { LabelledValue } from '@/selectors/foalingText';
+import { type LabelledValue, omitEmptyFacts } from '@/selectors/labelledValues';
 import { LIGHT_COLORS } from '@/theme/colors';
 
 import { CanvasOverline, CanvasText, CanvasView } from '../Canvas';
@@ -42,9 +42,11 @@ export function FactRow({ facts, valueSize }: FactRowProps): ReactNode {
 
 export function ParentRow({ mare, pregnancy }: Omit<CardProps, 'photo'>): ReactNode {
   const { t } = useTranslation();
-  const damFact = { label: t('foals.dam'), value: mare.name };
-  const sireFacts = pregnancy.sire ? [{ label: t('foals.sire'), value: pregnancy.sire }] : [];
-  return <FactRow facts={[damFact, ...sireFacts]} valueSize={15} />;
+  const facts = omitEmptyFacts([
+    { label: t('foals.dam'), value: mare.name },
+    { label: t('foals.sire'), value: pregnancy.sire },
+  ]);
+  return <FactRow facts={facts} valueSize={15} />;
 }
 
 export function Wordmark(): ReactNode {
