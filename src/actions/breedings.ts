@@ -1,7 +1,7 @@
 import { validateBreedingDate } from '@/models/breedings';
 import { removeById, upsertById } from '@/models/collections';
 import type { IsoDate } from '@/models/dates';
-import { getCurrentPregnancy, type Mare, updatePregnancy } from '@/models/mare';
+import { getCurrentPregnancy, type Mare, updateCurrentPregnancy } from '@/models/mare';
 import {
   type Breeding,
   createPregnancy,
@@ -41,7 +41,7 @@ function assertValidDate(context: AppContext, mare: Mare, breeding: Breeding): v
 }
 
 function replaceBreedings(context: AppContext, mare: Mare, breedings: Breeding[]): Mare {
-  return updatePregnancy(mare, getCurrentPregnancy(mare).id, (pregnancy) =>
+  return updateCurrentPregnancy(mare, (pregnancy) =>
     setBreedings(pregnancy, breedings, context.services.createId),
   );
 }

@@ -3,7 +3,7 @@
 import { type FoalingTimes, revertBirth } from '@/models/birth';
 import type { FoalingSession } from '@/models/foaling';
 import type { NewbornStep } from '@/models/foalingTimers';
-import { getCurrentPregnancy, updatePregnancy } from '@/models/mare';
+import { updateCurrentPregnancy } from '@/models/mare';
 import type { Pregnancy } from '@/models/pregnancy';
 import type { AppContext } from '@/storage/appContext';
 import { updateMareOptimistically } from '@/storage/mareStorage';
@@ -20,7 +20,7 @@ async function editFoaling(
 ): Promise<void> {
   await updateMareOptimistically(context, mareId, (mare) => {
     assertNotArchived(mare);
-    return updatePregnancy(mare, getCurrentPregnancy(mare).id, update);
+    return updateCurrentPregnancy(mare, update);
   });
 }
 

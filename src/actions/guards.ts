@@ -1,5 +1,5 @@
 import { getMareAccess, hasFreeSlot, isPremium, type PremiumFeature } from '@/models/entitlement';
-import { getCurrentPregnancy, type Mare, updatePregnancy } from '@/models/mare';
+import { type Mare, updateCurrentPregnancy } from '@/models/mare';
 import type { Pregnancy } from '@/models/pregnancy';
 import type { AppContext } from '@/storage/appContext';
 import { updateMare } from '@/storage/mareStorage';
@@ -62,7 +62,5 @@ export function editCurrentPregnancy(
   mareId: string,
   update: (pregnancy: Pregnancy) => Pregnancy,
 ): Promise<void> {
-  return editMare(context, mareId, (mare) =>
-    updatePregnancy(mare, getCurrentPregnancy(mare).id, update),
-  );
+  return editMare(context, mareId, (mare) => updateCurrentPregnancy(mare, update));
 }

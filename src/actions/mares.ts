@@ -1,5 +1,5 @@
 import type { IsoDate } from '@/models/dates';
-import { createMare, getCurrentPregnancy, type Mare, updatePregnancy } from '@/models/mare';
+import { createMare, type Mare, updateCurrentPregnancy } from '@/models/mare';
 import type { AppContext } from '@/storage/appContext';
 import {
   getStoredMare,
@@ -51,7 +51,7 @@ export async function saveMareDetails(
   const replacedImage = getStoredMare(context, mareId).photo;
   await saveWithImage(context, { draft, replacedImage }, (photo) =>
     editMare(context, mareId, (mare) => ({
-      ...updatePregnancy(mare, getCurrentPregnancy(mare).id, (current) => ({ ...current, sire })),
+      ...updateCurrentPregnancy(mare, (current) => ({ ...current, sire })),
       name,
       breedType,
       photo,

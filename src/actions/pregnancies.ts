@@ -1,5 +1,5 @@
 import type { IsoDate } from '@/models/dates';
-import { getCurrentPregnancy, updatePregnancy } from '@/models/mare';
+import { updateCurrentPregnancy } from '@/models/mare';
 import type { EARLY_OUTCOMES, Pregnancy } from '@/models/pregnancy';
 import type { AppContext } from '@/storage/appContext';
 import { updateMare } from '@/storage/mareStorage';
@@ -42,7 +42,7 @@ export function resumePregnancy(context: AppContext, mareId: string): Promise<vo
 
 export function dismissPastEventsNote(context: AppContext, mareId: string): Promise<void> {
   return updateMare(context, mareId, (mare) =>
-    updatePregnancy(mare, getCurrentPregnancy(mare).id, (pregnancy) => ({
+    updateCurrentPregnancy(mare, (pregnancy) => ({
       ...pregnancy,
       isPastEventsNoteDismissed: true,
     })),

@@ -5,20 +5,17 @@ import { Platform } from 'react-native';
 
 import type { BackupFiles } from '@/services/backupFiles';
 
+import { hasErrorCode } from './errorCodes';
 import { deleteIfPresent, prepareExport } from './expoFileStore';
 
 const isAndroid = Platform.OS === 'android';
-
-function isPickerCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
-}
 
 async function saveToDirectory(uri: string): Promise<boolean> {
   try {
     await new File(uri).copy(await Directory.pickDirectoryAsync());
     return true;
   } catch (error) {
-    if (isPickerCancellation(error)) return false;
+    if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return false;
     throw error;
   }
 }

@@ -4,6 +4,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { DocumentRenderer } from '@/services/documentRenderer';
 
+import { hasErrorCode } from './errorCodes';
 import { encodeJpeg } from './imageEncoding';
 
 const A4_SIZE_PT = { width: 595, height: 842 };
@@ -47,9 +48,7 @@ export const expoDocumentRenderer: DocumentRenderer = {
     try {
       await printAsync({ uri });
     } catch (error) {
-      const isCancelled =
-        error instanceof Error && 'code' in error && error.code === PRINT_CANCELLED_CODE;
-      if (!isCancelled) throw error;
+      if (!hasErrorCode(error, PRINT_CANCELLED_CODE)) throw error;
     }
   },
 };

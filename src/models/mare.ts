@@ -76,6 +76,13 @@ export function updatePregnancy(
   return { ...mare, pregnancies: updateById(mare.pregnancies, pregnancyId, update) };
 }
 
+export function updateCurrentPregnancy(
+  mare: Mare,
+  update: (pregnancy: Pregnancy) => Pregnancy,
+): Mare {
+  return updatePregnancy(mare, getCurrentPregnancy(mare).id, update);
+}
+
 /** Comparator: mares in foal by earliest breeding date, then the others by `createdAt`. */
 export function compareByFoalingOrder(first: Mare, second: Mare): number {
   const firstDate = getOngoingBreedingDate(first);

@@ -72,6 +72,10 @@ export function createPregnancy(
   };
 }
 
+export function hasEndedWithoutLiveFoal({ outcome }: Pregnancy): boolean {
+  return outcome !== 'ongoing' && outcome !== 'foaled';
+}
+
 export function getLastBreedingDate(pregnancy: Pregnancy): IsoDate | undefined {
   return pregnancy.breedings.at(-1)?.date;
 }

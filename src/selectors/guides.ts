@@ -4,7 +4,7 @@ import { getGestationDay } from '@/models/gestation';
 import { getGrowthStage, type GrowthStage } from '@/models/growth';
 import { type GuideKey, listStageGuides, PREPARATION_START_DAY } from '@/models/guides';
 import { getCurrentPregnancy, type Mare } from '@/models/mare';
-import { getEarlyBreedingDate, type Pregnancy } from '@/models/pregnancy';
+import { getEarlyBreedingDate, hasEndedWithoutLiveFoal, type Pregnancy } from '@/models/pregnancy';
 
 import { getGestationProgress } from './gestationProgress';
 
@@ -40,6 +40,5 @@ export function getCurrentGrowthStage(mare: Mare, today: IsoDate): GrowthStage |
 
 /** Growth content is hidden when the current pregnancy ended without a live foal. */
 export function isGrowthHidden(mare: Mare): boolean {
-  const { outcome } = getCurrentPregnancy(mare);
-  return outcome !== 'ongoing' && outcome !== 'foaled';
+  return hasEndedWithoutLiveFoal(getCurrentPregnancy(mare));
 }

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { getCurrentPregnancy, type Mare } from '@/models/mare';
+import { hasEndedWithoutLiveFoal } from '@/models/pregnancy';
 import { getFoalName, listOffspring } from '@/selectors/offspring';
 
 import { PregnancyLinkRow } from '../shared/PregnancyLinkRow';
@@ -12,7 +13,6 @@ import { PregnancyLinkRow } from '../shared/PregnancyLinkRow';
 export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { outcome } = getCurrentPregnancy(mare);
   const params = { mareId: mare.id };
 
   return (
@@ -26,7 +26,7 @@ export function RecordRows({ mare }: { readonly mare: Mare }): ReactNode {
         onPress={() => navigation.navigate('Offspring', params)}
       />
       <PregnancyLinkRow routeName="Photos" params={params} />
-      {(outcome === 'ongoing' || outcome === 'foaled') && (
+      {!hasEndedWithoutLiveFoal(getCurrentPregnancy(mare)) && (
         <PregnancyLinkRow routeName="Names" params={params} />
       )}
       <PregnancyLinkRow routeName="Share" params={params} />

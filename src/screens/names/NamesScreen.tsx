@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { useIsPremium } from '@/hooks/useAppState';
 import { useTranslation } from '@/i18n/TranslationContext';
 import { getPregnancy } from '@/models/mare';
+import { hasEndedWithoutLiveFoal } from '@/models/pregnancy';
 
 import { NameForm } from './NameForm';
 import { LockedState } from '../shared/LockedState';
@@ -15,8 +16,7 @@ function Names({ mare, params }: MareScreenProps<'Names'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPremium = useIsPremium();
-  const { outcome } = getPregnancy(mare, params.pregnancyId);
-  const hasFoalToName = outcome === 'ongoing' || outcome === 'foaled';
+  const hasFoalToName = !hasEndedWithoutLiveFoal(getPregnancy(mare, params.pregnancyId));
   if (isPremium && hasFoalToName) return <NameForm mare={mare} params={params} />;
 
   return (
